@@ -1,0 +1,28 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@dev/(.*)$': '<rootDir>/dev/$1',
+  '^@test/(.*)$': '<rootDir>/test/$1',
+};
+
+/** Screens (`.test.tsx`) and adapters touch React Native, so they run once for each phone. */
+const phoneProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  moduleNameMapper,
+  testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/adapters/**/*.test.ts'],
+});
+
+/** The rules, the SQL and the server are the same on every platform, so they run once. */
+const nodeProject = {
+  displayName: 'node',
+  testEnvironment: 'node',
+  moduleNameMapper,
+  testMatch: ['<rootDir>/**/*.test.ts'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/'],
+};
+
+module.exports = {
+  projects: [nodeProject, phoneProject('ios'), phoneProject('android')],
+  // The first screen test compiles the whole app.
+  testTimeout: 180_000,
+};
