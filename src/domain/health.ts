@@ -1,0 +1,9 @@
+import type { Day } from './time';
+
+export const HEALTH_METRICS = ['steps', 'exerciseMin', 'sleepMin', 'weightKg'] as const;
+export type HealthMetric = (typeof HEALTH_METRICS)[number];
+
+/** A metric that the health store has nothing for is null, never 0. */
+export interface HealthDay extends Record<HealthMetric, number | null> {
+  day: Day;
+}
