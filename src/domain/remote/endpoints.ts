@@ -24,9 +24,13 @@ const placeReply = object({ name: string().required().max(255) });
 
 const readingReply = object({ text: string().required().max(8000) });
 
-/** "/9j/" is the JPEG signature, FF D8 FF, in base64. */
+/**
+ * "/9j/" is the JPEG signature, FF D8 FF, in base64. yup's own message for a wrong type would
+ * print the whole value, which here can be megabytes.
+ */
 const photoRequest = object({
   photo: string()
+    .typeError('photo must be text')
     .required()
     .max(PHOTO_BASE64_LIMIT)
     .matches(/^\/9j\/[A-Za-z0-9+/]*={0,2}$/),
@@ -57,6 +61,6 @@ export const READING_ENDPOINT: Endpoint<ReadingPayload, ReadingReply> = {
 export const PHOTO_ENDPOINT: Endpoint<PhotoRequest, PhotoReply> = {
   path: '/photo',
   maxBodyBytes: PHOTO_BASE64_LIMIT + 1024,
-  request: photoRequest.exact().required(),
+  request: photoRequest.typeError('The request must be an object').exact().required(),
   reply: photoReply.required(),
 };

@@ -1,0 +1,97 @@
+import { PHOTO_BYTE_LIMIT } from '@/domain/remote/endpoints';
+import { jpegOf } from './diaryToRead';
+import { payloadWith, serve } from './serve';
+import { answers, finds } from './upstreamMock';
+
+const MILK = payloadWith('milk');
+const withEntry = (entry) => ({ ...MILK, entries: [entry] });
+
+async function expectRefusal(response, status, message) {
+  expect(await response.json()).toEqual({ error: { status, message } });
+  expect(response.status).toBe(status);
+}
+
+it.each([
+  ['broken JSON', '/place', '{"lat": 37.5', 'Malformed JSON in request body'],
+  ['null', '/place', 'null', 'The request is missing or not valid'],
+  ['a latitude off the globe', '/place', { lat: 91, lng: 0 }, 'lat is missing or not valid'],
+  ['a number as text', '/place', { lat: 1, lng: '2' }, 'lng is missing or not valid'],
+  ['an unknown field', '/place', { lat: 1, lng: 2, id: 3 }, 'The request has an unknown field'],
+  [
+    "a meal's text",
+    '/reading',
+    withEntry({ ...MILK.entries[0], text: 'at home' }),
+    'entries[0] has an unknown field',
+  ],
+  ['an empty entry', '/reading', withEntry(null), 'entries[0] is missing or not valid'],
+  [
+    '401 entries',
+    '/reading',
+    { ...MILK, entries: Array(401).fill(MILK.entries[0]) },
+    'entries is missing or not valid',
+  ],
+  [
+    'deep nesting',
+    '/photo',
+    '['.repeat(50_000) + ']'.repeat(50_000),
+    'The request is nested too deeply',
+  ],
+])('answers %s with 400', async (_, path, body, message) => {
+  const { post } = await serve(finds('Cafe'));
+
+  await expectRefusal(await post(path, body), 400, message);
+});
+
+it.each([
+  ['/place', { lat: 1, lng: 2, padding: 'x'.repeat(1024) }],
+  ['/reading', { ...MILK, entries: Array(2000).fill(MILK.entries[0]) }],
+  ['/photo', { photo: jpegOf(PHOTO_BYTE_LIMIT + 1024) }],
+])('answers too large a request to %s with 413', async (path, body) => {
+  const { post } = await serve(finds('Cafe'));
+
+  await expectRefusal(await post(path, body), 413, expect.stringMatching(/over \d+ bytes/));
+});
+
+it.each([
+  [200, '{"lat": 1, "lng": 2}'],
+  [413, ' '.repeat(2000)],
+])('answers %i by the real size of a body that states none', async (status, text) => {
+  const { url } = await serve(finds('Cafe'));
+
+  const response = await fetch(`${url}/place`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: new Blob([text]).stream(),
+    duplex: 'half',
+  });
+
+  expect(response.status).toBe(status);
+});
+
+describe('with no upstreams', () => {
+  const NONE = { GEOCODER_URL: '', MODEL_BASE_URL: '', MODEL_NAME: '' };
+
+  it.each(['/place', '/reading', '/photo'])('answers %s with 503', async (path) => {
+    const { post } = await serve(finds('Cafe'), NONE);
+
+    await expectRefusal(await post(path, {}), 503, `This server is not set up for ${path}`);
+  });
+
+  it('is still healthy', async () => {
+    const { url } = await serve(finds('Cafe'), NONE);
+
+    expect(await (await fetch(`${url}/health`)).json()).toEqual({ status: 'ok' });
+  });
+});
+
+it('answers an unknown route with 404', async () => {
+  const { post } = await serve(finds('Cafe'));
+
+  await expectRefusal(await post('/diary', {}), 404, 'There is no such route');
+});
+
+it("passes on an upstream's status but not its words", async () => {
+  const { post } = await serve(answers({ error: { message: 'Wrong key: a-key' } }, 401));
+
+  await expectRefusal(await post('/reading', MILK), 502, 'The model server answered 401');
+});
