@@ -1,19 +1,34 @@
-import { tidyFoodName } from './foodName';
+import { parseEnglish } from './english/parseEnglish';
+import { foodKey } from './foodName';
+import { indexKnownFoods, type KnownFood, type KnownFoodIndex } from './knownFoods';
+import { parseKorean } from './korean/parseKorean';
+import { hasHangul, keyOfTidyName, plainText } from './plainText';
 
-export interface KnownFood {
-  name: string;
-  aliases?: readonly string[];
-}
+export type { KnownFood };
 
 export interface ParsedFood {
   name: string;
 }
 
-export function parseMeal(text: string, knownFoods: readonly KnownFood[] = []): ParsedFood[] {
-  const names = text
-    .split(/,|\band\b|\bwith\b/i)
-    .map(tidyFoodName)
-    .filter((name) => name !== '')
-    .map((name) => knownFoods.find((food) => food.aliases?.includes(name))?.name ?? name);
-  return [...new Set(names)].map((name) => ({ name }));
+const NO_FOODS: readonly KnownFood[] = [];
+
+/** The foods eaten in a meal's text, in order and once each. A known food keeps its own name. */
+export function parseMeal(text: string, knownFoods: readonly KnownFood[] = NO_FOODS): ParsedFood[] {
+  const known = indexKnownFoods(knownFoods);
+  const names = new Map<string, string>();
+  for (const name of namesIn(plainText(text), known)) {
+    const key = keyOfTidyName(name);
+    if (!names.has(key)) names.set(key, known.names.get(key) ?? name);
+  }
+  return [...new Set(names.values())].map((name) => ({ name }));
+}
+
+function namesIn(text: string, known: KnownFoodIndex): string[] {
+  if (!hasHangul(text)) return parseEnglish(text, known.phrases);
+
+  const knownName = (phrase: string): string | undefined =>
+    known.names.size > 0 ? known.names.get(foodKey(phrase)) : undefined;
+  return parseKorean(text, knownName).flatMap((piece) =>
+    piece.kind === 'food' ? piece.name : parseEnglish(piece.text, known.phrases),
+  );
 }

@@ -1,0 +1,72 @@
+import { once } from '../once';
+import { FOOD_LISTS, ROLE_LISTS } from './lists';
+import { addPhrase, type PhraseTree } from './phraseTree';
+import { stemsOf } from './splitWords';
+import type { Ending, FoodGroup, Role, Term } from './term';
+import { entriesOf } from './wordList';
+import { CUISINES, MEANINGS_ALONE } from './words/describing';
+import { ENDINGS } from './words/endings';
+
+interface Lexicon {
+  phrases: PhraseTree;
+  /** The listed foods, by stored name. */
+  foods: Map<string, Term>;
+}
+
+const endings = once(
+  () =>
+    new Map(
+      ENDINGS.flatMap(({ words, ...ending }) => entriesOf(words).map(([word]) => [word, ending])),
+    ),
+);
+
+/** Every word list as one tree of phrases. */
+export const lexicon = once((): Lexicon => {
+  const built: Lexicon = { phrases: {}, foods: new Map() };
+  addFoods(built);
+  addOtherWords(built.phrases);
+  return built;
+});
+
+function addFoods({ phrases, foods }: Lexicon): void {
+  for (const [group, lists] of Object.entries(FOOD_LISTS) as [FoodGroup, string[]][]) {
+    for (const spellings of lists.flatMap(entriesOf)) {
+      const name = spellings[0];
+      const term: Term = foods.get(name) ?? { role: 'food', name, group, ending: endingOf(name) };
+      foods.set(name, term);
+      addSpellings(phrases, spellings, term);
+    }
+  }
+}
+
+function addOtherWords(phrases: PhraseTree): void {
+  const alone = new Map(Object.entries(MEANINGS_ALONE));
+  for (const [cuisine] of entriesOf(CUISINES)) alone.set(cuisine, `${cuisine} food`);
+
+  for (const [role, lists] of Object.entries(ROLE_LISTS) as [Role, string[]][]) {
+    for (const spellings of lists.flatMap(entriesOf)) {
+      const name = spellings[0];
+      addSpellings(phrases, spellings, { role, name, alone: alone.get(name) });
+    }
+  }
+  // The lists cannot hold the signs that separate their own entries and words.
+  addPhrase(phrases, [','], { role: 'comma', name: ',' });
+  addPhrase(phrases, ['-'], { role: 'bracket', name: '-' });
+  addPhrase(phrases, ['\n'], { role: 'stop', name: '\n' });
+}
+
+function addSpellings(phrases: PhraseTree, spellings: readonly string[], term: Term): void {
+  const isAlsoOneWord = term.role === 'food' || term.role === 'qualifier' || term.role === 'brand';
+  for (const spelling of spellings) {
+    const stems = stemsOf(spelling);
+    addPhrase(phrases, stems, term);
+    // "icecream", "glutenfree"
+    if (isAlsoOneWord && stems.length > 1) addPhrase(phrases, [stems.join('')], term);
+  }
+}
+
+/** "Noodle soup" takes more foods as soup does, but "soy sauce" is complete as it is. */
+function endingOf(name: string): Ending | undefined {
+  const ofLastWord = endings().get(name.slice(name.lastIndexOf(' ') + 1));
+  return endings().get(name) ?? (ofLastWord?.takesSeveral ? ofLastWord : undefined);
+}

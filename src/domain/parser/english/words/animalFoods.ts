@@ -1,0 +1,56 @@
+export const MEAT = `
+meat, red meat, deli meat, lunch meat, cold cut, beef, ground beef, minced beef, mince, roast beef,
+corned beef, steak, sirloin, sirloin steak, ribeye, ribeye steak, t-bone steak, flank steak,
+skirt steak, rump steak, strip steak, filet mignon, brisket, short rib, prime rib, oxtail, veal, wagyu,
+tri-tip, pastrami, bresaola, biltong, jerky, beef jerky, pork, ground pork, pork chop, pork belly,
+pork loin, pork shoulder, pork tenderloin, pulled pork, roast pork, rib, spare rib, baby back rib, ham,
+parma ham, serrano ham, gammon, bacon, back bacon, streaky bacon, turkey bacon, bacon bit, lardon,
+pancetta, guanciale, prosciutto, jamon, speck, salami, pepperoni, chorizo, mortadella, bologna,
+capicola, soppressata, nduja, sausage, breakfast sausage, summer sausage, chipolata, bratwurst = brat,
+kielbasa, andouille, frankfurter, wiener, merguez, saveloy, liverwurst, black pudding, haggis, spam,
+scrapple, pate, terrine, foie gras, lamb, ground lamb, lamb chop, roast lamb, mutton, goat, venison,
+bison, elk, boar, rabbit, kangaroo, chicken, chicken breast, chicken thigh, chicken wing, chicken leg,
+chicken drumstick, chicken tender = chicken tenders = tenders, chicken strip, chicken nugget, roast chicken,
+rotisserie chicken, fried chicken, ground chicken, turkey, ground turkey, turkey breast, roast turkey,
+duck, goose, quail, pheasant, poultry, liver, kidney, tripe, tongue, gizzard, offal, bone marrow,
+meatball, patty, nugget, cutlet, chop, breast, thigh, wing, hot wing, drumstick, loin, tenderloin, shank,
+carnitas, carne asada, barbacoa, al pastor, char siu, charcuterie, buffalo chicken, bbq chicken
+`;
+
+export const SEAFOOD = `
+fish, white fish, seafood, shellfish, salmon, smoked salmon, lox, gravlax, tuna = tuna fish, ahi,
+ahi tuna, albacore, cod, haddock, hake, pollock, plaice, sole, flounder, halibut, turbot, tilapia, basa,
+catfish, trout, rainbow trout, arctic char, bass, sea bass, bream, sea bream, snapper, grouper,
+mahi mahi, swordfish, monkfish, barramundi, yellowtail, hamachi, mackerel, sardine, pilchard, anchovy,
+herring, kipper, whitebait, whiting, carp, perch, pike, walleye, pomfret, eel, unagi, shrimp, prawn,
+king prawn, tiger prawn, scampi, langoustine, crab, crab leg, crab stick, imitation crab, surimi,
+lobster, crayfish, crawfish, clam, mussel, oyster, scallop, cockle, whelk, abalone, squid, calamari,
+octopus, cuttlefish, sea urchin, roe, caviar, escargot, snail, fish finger, fish stick, fish cake,
+crab cake, tuna mayo
+`;
+
+export const EGGS = `
+egg, egg white, egg yolk, yolk, scrambled egg, fried egg, poached egg, deviled egg = devilled egg,
+boiled egg = hard-boiled egg = hardboiled egg = soft-boiled egg, scotch egg, quail egg, duck egg,
+century egg
+`;
+
+export const CHEESES = `
+cheese, cheddar = cheddar cheese, mozzarella = mozzarella cheese, feta = feta cheese,
+parmesan = parmesan cheese = parmigiano reggiano, brie = brie cheese, gouda = gouda cheese,
+ricotta = ricotta cheese, provolone = provolone cheese, halloumi = halloumi cheese, camembert, edam,
+gruyere, emmental, swiss cheese, american cheese, blue cheese = bleu cheese, stilton, gorgonzola,
+roquefort, goat cheese, chevre, cream cheese, cottage cheese, string cheese, cheese stick, cheese curd,
+mascarpone, burrata, bocconcini, pecorino, romano, asiago, grana padano, manchego, comte, havarti,
+muenster, colby, colby jack, monterey jack, pepper jack, jack cheese, fontina, taleggio, jarlsberg,
+red leicester, wensleydale, paneer, queso, queso fresco, cotija, quark, labneh, soft cheese,
+nacho cheese, babybel, boursin, laughing cow, velveeta, dairylea
+`;
+
+export const DAIRY = `
+dairy, butter, ghee, margarine, lard, cream, sour cream = soured cream, whipped cream = whip cream,
+heavy cream, whipping cream, double cream, single cream, clotted cream, creme fraiche, crema,
+half and half, creamer, coffee creamer, buttermilk, condensed milk, evaporated milk, milk powder,
+yogurt, greek yogurt, soy yogurt, coconut yogurt, skyr, curd, dahi, fromage frais, coconut cream,
+cool whip, foam, cold foam, lactose
+`;
