@@ -1,11 +1,20 @@
 import type { FoodGroup, Role } from './term';
 import * as amounts from './words/amounts';
 import * as animal from './words/animalFoods';
+import * as brands from './words/brands';
 import * as describing from './words/describing';
+import * as diary from './words/diaryWords';
+import * as drinks from './words/drinks';
+import { FOOD_EMOJI } from './words/emoji';
+import * as everyday from './words/everydayWords';
 import * as grammar from './words/grammar';
 import * as pantry from './words/pantry';
+import { FIRST_NAMES, PEOPLE, VENUES } from './words/peopleAndPlaces';
 import * as plant from './words/plantFoods';
+import * as treats from './words/treats';
 import * as uneaten from './words/uneaten';
+import * as westernDishes from './words/westernDishes';
+import * as worldDishes from './words/worldDishes';
 
 /** Which lists hold each group of foods. A food's group decides which longer names it joins. */
 export const FOOD_LISTS: Record<FoodGroup, string[]> = {
@@ -19,12 +28,10 @@ export const FOOD_LISTS: Record<FoodGroup, string[]> = {
   cheese: [animal.CHEESES],
   dairy: [animal.DAIRY],
   flavour: [pantry.HERBS_AND_SPICES, pantry.CONDIMENTS, pantry.SWEETENERS, pantry.SUPPLEMENTS],
-  sweet: ['cake, cookie, brownie, ice cream'],
-  snack: ['chips, crisps, cracker, popcorn'],
-  drink: [
-    'coffee, tea, latte, juice, orange juice = oj, water, milk, oat milk, beer, wine, coke, smoothie',
-  ],
-  dish: ['soup, salad, sandwich, pizza, burger, curry, fries, mac and cheese, fish and chips'],
+  sweet: [treats.BAKING, treats.DESSERTS, treats.CONFECTIONERY],
+  snack: [treats.SNACKS, treats.BREAKFAST_CEREALS],
+  drink: Object.values(drinks),
+  dish: [...Object.values(westernDishes), ...Object.values(worldDishes)],
 };
 
 /** Which lists hold the words of each other role. A word listed twice keeps its first role. */
@@ -51,11 +58,11 @@ export const ROLE_LISTS: Record<Exclude<Role, 'food' | 'unknown'>, string[]> = {
   qualifier: [describing.QUALIFIERS],
   variety: [describing.VARIETIES, describing.CUISINES],
   form: [describing.FORMS],
-  descriptor: [describing.PREPARATIONS, describing.OPINIONS],
+  descriptor: [describing.PREPARATIONS, describing.OPINIONS, brands.SHOPS],
   amount: [amounts.NUMBERS, amounts.UNITS, amounts.PORTIONS, amounts.NUTRIENTS],
-  emoji: [],
-  brand: [],
-  venue: [],
-  person: [],
-  ordinary: [uneaten.STILL_EATEN, 'breakfast, lunch, dinner, snack, morning, today, was, it'],
+  emoji: [FOOD_EMOJI],
+  brand: [brands.BRANDS],
+  venue: [VENUES],
+  person: [PEOPLE, FIRST_NAMES],
+  ordinary: [uneaten.STILL_EATEN, ...Object.values(diary), ...Object.values(everyday)],
 };
