@@ -1,24 +1,60 @@
-const GENERIC = ['소스', '드레싱', '양념', '반찬'];
-const DRINKS = ['커피', '우유', '맥주', '녹차'];
-const DISHES = ['밥', '김치', '김치찌개', '계란'];
+import { DRINKS } from './words/drinks';
+import * as ingredients from './words/ingredients';
+import * as koreanDishes from './words/koreanDishes';
+import { NICKNAMES, SPELLINGS } from './words/spellings';
+import * as worldDishes from './words/worldDishes';
+import { entriesOf, onFirstUse, wordSet } from './wordSets';
 
+const foods = wordSet(
+  ...Object.values(ingredients),
+  ...Object.values(koreanDishes),
+  ...Object.values(worldDishes),
+  DRINKS,
+);
+const drinks = wordSet(DRINKS);
+const generics = wordSet(ingredients.GENERIC);
+const spellings = onFirstUse(() => keptByOther(SPELLINGS));
+const otherSpelling = onFirstUse(() => new RegExp([...spellings().keys()].join('|'), 'g'));
+
+export const nicknames = onFirstUse(() => keptByOther(NICKNAMES));
+
+function keptByOther(list: string): ReadonlyMap<string, string> {
+  return new Map(entriesOf(list).flatMap(([kept, others]) => others.map((other) => [other, kept])));
+}
+
+/** Writes every food in a text in the one spelling that the lists use: 달걀찜 → 계란찜. */
+export function respell(text: string): string {
+  return text.replace(otherSpelling(), (other) => spellings().get(other) ?? other);
+}
+
+/** One spelling a food. A listed name is closed up; any other keeps the spaces it was typed with. */
 export function tidyKoreanName(name: string): string {
-  const joined = name.replaceAll(' ', '').replaceAll('달걀', '계란');
-  return isListedKoreanFood(joined) ? joined : name;
+  if (foods().has(name) && !nicknames().has(name)) return name;
+  const closedUp = respell(name.replaceAll(' ', ''));
+  return nicknames().get(closedUp) ?? (foods().has(closedUp) ? closedUp : respell(name));
+}
+
+/** The longest listed food that a name ends in, which in Korean says what kind of food it is. */
+export function listedEndingOf(name: string): string | undefined {
+  for (let start = 0; start < name.length; start++) {
+    if (foods().has(name.slice(start))) return name.slice(start);
+  }
+  return undefined;
 }
 
 export function isKoreanGeneric(name: string): boolean {
-  return GENERIC.includes(name);
+  return generics().has(name);
 }
 
+/** 국화차 ends in 차 and is a drink; 콩나물 ends in 나물 before it ends in 물, and is not. */
 export function isKoreanDrink(name: string): boolean {
-  return DRINKS.includes(name);
+  return drinks().has(listedEndingOf(tidyKoreanName(name)) ?? '');
 }
 
 export function isListedKoreanFood(name: string): boolean {
-  return listedKoreanFoods().includes(name);
+  return foods().has(name);
 }
 
 export function listedKoreanFoods(): string[] {
-  return [...GENERIC, ...DRINKS, ...DISHES];
+  return [...foods()].filter((name) => !nicknames().has(name));
 }

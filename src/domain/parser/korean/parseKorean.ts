@@ -1,16 +1,25 @@
-import { tidyKoreanName } from './koreanNames';
+import { dropUneaten } from './dropUneaten';
+import { findWholeNames } from './findWholeNames';
+import { foodsAmong } from './foodsAmong';
+import { attachQualities, joinNames } from './joinNames';
+import { respell, tidyKoreanName } from './koreanNames';
+import { combinations } from './lexicon';
+import { readTokens } from './readTokens';
+import type { KnownName, Token } from './token';
 
 export type KoreanPiece = { kind: 'food'; name: string } | { kind: 'latin'; text: string };
 
-/** The Korean foods of a text, and its runs of Latin text, in order. */
-export function parseKorean(
-  text: string,
-  knownName: (phrase: string) => string | undefined,
-): KoreanPiece[] {
-  const runs = text.match(/[가-힣]+|[^가-힣]*[a-z][^가-힣]*/gi) ?? [];
-  return runs.map((run) =>
-    /[가-힣]/.test(run)
-      ? { kind: 'food', name: knownName(run) ?? tidyKoreanName(run) }
-      : { kind: 'latin', text: run.trim() },
-  );
+function piecesOf({ role, text }: Token, knownName: KnownName): KoreanPiece[] {
+  if (role === 'latin') return [{ kind: 'latin', text }];
+  const own = knownName(text);
+  if (own !== undefined) return [{ kind: 'food', name: own }];
+  const names = combinations().get(text) ?? [tidyKoreanName(text.toLowerCase())];
+  return names.map((name) => ({ kind: 'food', name: knownName(name) ?? name }));
+}
+
+/** The Korean foods of a text, and its runs of Latin text and emoji, in order. */
+export function parseKorean(text: string, knownName: KnownName): KoreanPiece[] {
+  const words = readTokens(respell(text.normalize('NFC')));
+  const names = attachQualities(joinNames(findWholeNames(words, knownName)));
+  return foodsAmong(dropUneaten(names)).flatMap((food) => piecesOf(food, knownName));
 }

@@ -1,0 +1,106 @@
+import { isGarnish, isIngredient } from './foodKinds';
+import { isAmount, isParticle, isVerb, mayBeFood, type Token } from './token';
+import { PARTLY } from './words/grammar';
+import { wordSet } from './wordSets';
+
+const partly = wordSet(PARTLY);
+const ADDING_VERB = /^(넣|들어|뿌|올|얹|바[르른]|발[라랐]|찍|섞|[타탄])/;
+const TOPIC_PARTICLE = /^[은는도]$/;
+
+/** Left out of a dish that was eaten, or not eaten at all. */
+type Denial = 'part' | 'whole';
+
+/** "떡볶이가 땡겨서 시켜 먹음": the wish came true if eating follows with no other food named. */
+function cameTrue(tokens: readonly Token[], wish: number): boolean {
+  for (let i = wish + 1; i < tokens.length; i++) {
+    const token = tokens[i];
+    if (token?.role === 'eat') return tokens[i + 1]?.role !== 'notAfterVerb';
+    const endsSearch = isVerb(token) ? token?.role !== 'verb' : token?.role === 'not';
+    if (endsSearch || mayBeFood(token) || token?.role === 'stop') return false;
+  }
+  return false;
+}
+
+function denialOf(verb: Token | undefined, before: Token | undefined): Denial | undefined {
+  if (verb?.role !== 'eat' || partly().has(before?.text ?? '')) return undefined;
+  return ADDING_VERB.test(verb.text) ? 'part' : 'whole';
+}
+
+function denialAt(tokens: readonly Token[], i: number): Denial | undefined {
+  switch (tokens[i]?.role) {
+    case 'without':
+      if (tokens[i - 1]?.role === 'not' || isVerb(tokens[i - 1])) return undefined;
+      return TOPIC_PARTICLE.test(tokens[i - 1]?.text ?? '') ? 'whole' : 'part';
+    case 'skipped':
+      return tokens[i - 1]?.role === 'not' || isVerb(tokens[i - 1]) ? undefined : 'whole';
+    case 'wish':
+      return cameTrue(tokens, i) ? undefined : 'whole';
+    case 'not':
+      return denialOf(tokens[i + 1], tokens[i - 1]);
+    case 'notAfterVerb':
+      return denialOf(tokens[i - 1], tokens[i - 2]);
+    default:
+      return undefined;
+  }
+}
+
+/** The nearest word before `index` that is more than a particle, an amount or an adverb. */
+function wordBefore(tokens: readonly Token[], index: number): number {
+  let i = index - 1;
+  while (isParticle(tokens[i]) || isAmount(tokens[i]) || tokens[i]?.role === 'adverb') i--;
+  return i;
+}
+
+/** "고수랑 숙주 빼고" leaves out both, but "김밥이랑 오이 뺀 냉면" only the cucumber. */
+function sharesDenial(
+  earlier: Token,
+  link: Token | undefined,
+  food: Token,
+  denial: Denial,
+): boolean {
+  const isJoined = link?.text === '도' || (link?.role === 'joiner' && !link.text.startsWith('에'));
+  if (!isJoined) return !isParticle(link) && isGarnish(earlier.text) && isGarnish(food.text);
+  return denial === 'whole' || (isIngredient(earlier.text) && isIngredient(food.text));
+}
+
+/** The foods that the denial at `index` is about, which in Korean stand before it. */
+function deniedFoods(tokens: readonly Token[], index: number, denial: Denial): Token[] {
+  const followsItsVerb = tokens[index]?.role === 'wish' || tokens[index]?.role === 'notAfterVerb';
+  let i = index;
+  while (tokens[i - 1]?.role === (followsItsVerb ? 'eat' : 'aside')) i--;
+  i = wordBefore(tokens, i);
+  const denied: Token[] = [];
+  let food = tokens[i];
+  while (food && mayBeFood(food)) {
+    denied.push(food);
+    const link =
+      isParticle(tokens[i - 1]) || tokens[i - 1]?.role === 'comma' ? tokens[--i] : undefined;
+    const earlier = tokens[--i];
+    food = earlier && sharesDenial(earlier, link, food, denial) ? earlier : undefined;
+  }
+  return denied;
+}
+
+/** "친구는 짜장면, 나는 짬뽕": what follows another person, in a text that also says "I". */
+function eatenByOthers(tokens: readonly Token[]): Token[] {
+  const isMe = (token: Token): boolean => token.role === 'me' || token.text === '난';
+  if (!tokens.some(isMe)) return [];
+  let isOthers = false;
+  return tokens.filter((token, i) => {
+    if (isMe(token) || isVerb(token) || token.role === 'stop') isOthers = false;
+    if (token.role === 'person') isOthers = /^들?[은는]$/.test(tokens[i + 1]?.text ?? '');
+    return isOthers && mayBeFood(token);
+  });
+}
+
+/** Turns each food that was left out, skipped, only wanted or someone else's into a plain noun. */
+export function dropUneaten(tokens: readonly Token[]): readonly Token[] {
+  const uneaten = new Set(eatenByOthers(tokens));
+  tokens.forEach((token, i) => {
+    if (tokens[i - 1]?.role === 'no') uneaten.add(token);
+    const denial = denialAt(tokens, i);
+    if (denial) deniedFoods(tokens, i, denial).forEach((food) => uneaten.add(food));
+  });
+  if (uneaten.size === 0) return tokens;
+  return tokens.map((token) => (uneaten.has(token) ? { ...token, role: 'noun' } : token));
+}
