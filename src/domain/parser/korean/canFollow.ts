@@ -1,7 +1,11 @@
 import { hasBatchim } from 'es-hangul';
+import { nonFoodEndings } from './guessRole';
 import { isMark, isParticle, isVerb, type Token } from './token';
 import { AFTER_CONSONANT, AFTER_VOWEL } from './words/grammar';
 import { wordSet } from './wordSets';
+
+const VERB_AFTER_FOOD = /[빼뺀뺐뺌없넣찍섞끊삶하해했함사샀좋남]/;
+const CLAUSE_ENDING = /[고구서은는던데]$/;
 
 const afterConsonant = wordSet(AFTER_CONSONANT);
 const afterVowel = wordSet(AFTER_VOWEL);
@@ -11,6 +15,8 @@ export function canFollow(previous: Token, token: Token): boolean {
   switch (token.role) {
     case 'ending':
       return token.isAttached && (isVerb(previous) || previous.role === 'ending');
+    case 'notAfterVerb':
+      return isVerb(previous) || previous.role === 'ending';
     case 'counter':
       return previous.role === 'number';
     case 'otherCounter':
@@ -23,11 +29,9 @@ export function canFollow(previous: Token, token: Token): boolean {
   }
 }
 
-/** The last syllable of an unlisted dish may be spelt like a number or a verb: 완두, 젓갈. */
-export function canEndWord(previous: Token, token: Token): boolean {
-  if (!token.isAttached || token.text.length > 1) return true;
-  if (token.role === 'number') return token.text === '반';
-  return previous.role !== 'food' || (token.role !== 'verb' && token.role !== 'eat');
+/** The last syllable of an unlisted word may be spelt like a number: 완두, 든든한. */
+export function canEndWord(token: Token): boolean {
+  return token.role !== 'number' || !token.isAttached || token.text === '반';
 }
 
 function takesParticle(noun: Token, particle: Token): boolean {
@@ -52,22 +56,24 @@ function canRunOn(previous: Token, token: Token): boolean {
   if (previous.role === 'not') return isVerb(token) || token.role === 'quality';
   if (previous.role === 'number') return false;
   if (token.role === 'not' || token.role === 'number' || token.text === '먹') return true;
-  if (previous.role === 'unknown') return token.role !== 'food' && isSureAfterUnknown(token);
-  if (previous.role === 'food' && token.role === 'verb')
-    return (previous.text + token.text).length > 2;
-  if (isVerb(token))
-    return token.text.length > 1 || !isShort(previous) || previous.role === 'ending';
-  if (token.role === 'food') return !isShort(previous) || previous.role === 'ending';
-  return token.text.length > 1
-    ? !isShort(previous)
-    : previous.role !== 'food' && !isShort(previous);
+  if (previous.role === 'unknown') {
+    return token.role === 'without' || (token.role === 'amount' && token.text.length > 1);
+  }
+  if (token.role === 'food') return canRunIntoFood(previous, token);
+  if (previous.role === 'ending') return isVerb(token) || token.text.length > 1;
+  if (previous.role !== 'food') return !isShort(previous);
+  if (token.text.length > 1) return !nonFoodEndings().has(token.text);
+  return isVerb(token) && VERB_AFTER_FOOD.test(token.text);
+}
+
+/** A noun before a food is part of the dish's name: 대구조림, 춘천닭갈비. */
+function canRunIntoFood(previous: Token, food: Token): boolean {
+  if (previous.role === 'food') return previous.text.length > 1 || food.text.length > 1;
+  if (previous.role === 'ending') return CLAUSE_ENDING.test(previous.text);
+  return previous.role !== 'noun' && !isShort(previous);
 }
 
 function isShort(token: Token): boolean {
-  const standsAlone = ['food', 'quality', 'counter', 'otherCounter'].includes(token.role);
+  const standsAlone = ['quality', 'counter', 'otherCounter'].includes(token.role);
   return token.text.length === 1 && !standsAlone && !isParticle(token);
-}
-
-function isSureAfterUnknown(token: Token): boolean {
-  return token.role === 'without' || (token.role === 'amount' && token.text.length > 1);
 }

@@ -1,10 +1,11 @@
 import { isGarnish, isIngredient } from './foodKinds';
-import { isAmount, isParticle, isVerb, mayBeFood, type Token } from './token';
+import { isAmount, isParticle, isVerb, mayBeFood, textOf, type Token } from './token';
 import { PARTLY } from './words/grammar';
 import { wordSet } from './wordSets';
 
 const partly = wordSet(PARTLY);
 const ADDING_VERB = /^(넣|들어|뿌|올|얹|바[르른]|발[라랐]|찍|섞|[타탄])/;
+const SWAP = /^으?로 ?(바[꾸꿔꿨꿈]|대체|변경|교체)/;
 const TOPIC_PARTICLE = /^[은는도]$/;
 
 /** Left out of a dish that was eaten, or not eaten at all. */
@@ -93,11 +94,17 @@ function eatenByOthers(tokens: readonly Token[]): Token[] {
   });
 }
 
+/** "밥을 곤약밥으로 바꿔서": the first food gave way to the second. */
+function isSwapped(tokens: readonly Token[], i: number): boolean {
+  if (tokens[i].role !== 'food' || tokens[i + 1]?.role !== 'particle') return false;
+  return mayBeFood(tokens[i + 2]) && SWAP.test(textOf(tokens.slice(i + 3, i + 5)));
+}
+
 /** Turns each food that was left out, skipped, only wanted or someone else's into a plain noun. */
 export function dropUneaten(tokens: readonly Token[]): readonly Token[] {
   const uneaten = new Set(eatenByOthers(tokens));
   tokens.forEach((token, i) => {
-    if (tokens[i - 1]?.role === 'no') uneaten.add(token);
+    if (tokens[i - 1]?.role === 'no' || isSwapped(tokens, i)) uneaten.add(token);
     const denial = denialAt(tokens, i);
     if (denial) deniedFoods(tokens, i, denial).forEach((food) => uneaten.add(food));
   });

@@ -1,43 +1,56 @@
 import { lexicon } from './lexicon';
 import { isMark, isParticle, isVerb, textOf, type KnownName, type Token } from './token';
 
-const MOST_TOKENS_IN_A_NAME = 8;
+const MOST_TOKENS_IN_A_NAME = 6;
 
-function canStartName(token: Token): boolean {
-  const isCounter = token.role === 'counter' || token.role === 'otherCounter';
-  return !isCounter && !isMark(token) && !isParticle(token) && token.role !== 'ending';
+function isGrammar(token: Token): boolean {
+  return isParticle(token) || isMark(token) || token.role === 'ending';
 }
 
-/** How many tokens from `start` spell the longest of the user's foods or a listed one. */
-function nameLength(tokens: readonly Token[], start: number, knownName: KnownName): number {
+/** How many tokens from `start` spell the longest listed food. 약 + 과 is only "medicine and". */
+function listedLength(tokens: readonly Token[], start: number): number {
   let length = 0;
-  let phrase = '';
-  let mayBeListed = true;
-  for (let count = 1; count <= MOST_TOKENS_IN_A_NAME; count++) {
-    const token = tokens[start + count - 1];
-    if (!token || token.text === ',' || token.text === '\n') break;
-    phrase += token.role === 'latin' ? token.text.toLowerCase() : token.text;
-    if (count === 1 && (token.role === 'latin' || token.role === 'food')) continue;
-    const roles: readonly string[] | undefined = mayBeListed ? lexicon().get(phrase) : undefined;
-    // 약 + 과 is "medicine and", however it is spelt.
-    mayBeListed = roles !== undefined && !isParticle(token) && !isVerb(token);
-    const isListed = count > 1 && mayBeListed && roles?.includes('food');
-    if (isListed || knownName(phrase) !== undefined) length = count;
+  let phrase = tokens[start].text;
+  for (let i = start + 1; i < tokens.length; i++) {
+    phrase += tokens[i].text;
+    const roles = lexicon().get(phrase);
+    if (!roles || isGrammar(tokens[i]) || isVerb(tokens[i])) break;
+    if (roles.includes('food')) length = i - start + 1;
   }
   return length;
+}
+
+/** The same for the user's own foods, which may be spelt with any words at all: 엄마표 건강식. */
+function ownLength(tokens: readonly Token[], start: number, knownName: KnownName): number {
+  const end = Math.min(tokens.length, start + MOST_TOKENS_IN_A_NAME);
+  let length = 0;
+  let phrase = '';
+  for (let i = start; i < end && tokens[i].text !== ',' && tokens[i].text !== '\n'; i++) {
+    phrase += tokens[i].text;
+    if (knownName(phrase) !== undefined) length = i - start + 1;
+  }
+  return length;
+}
+
+function nameLength(tokens: readonly Token[], start: number, knownName: KnownName): number {
+  const first = tokens[start];
+  if (isGrammar(first) || first.role === 'counter' || first.role === 'otherCounter') return 0;
+  const length = Math.max(listedLength(tokens, start), ownLength(tokens, start, knownName));
+  // A shop that once stood for a whole meal is still only a shop before a food.
+  return length === 1 && first.role === 'brand' ? 0 : length;
 }
 
 /** Makes one food of the words that spell a known name, however they are spaced: 김치 찌개. */
 export function findWholeNames(tokens: readonly Token[], knownName: KnownName): Token[] {
   const found: Token[] = [];
-  let next = 0;
-  tokens.forEach((token, i) => {
-    if (i < next) return;
-    const length = canStartName(token) ? nameLength(tokens, i, knownName) : 0;
-    next = i + length;
-    if (length > 0) found.push({ ...token, text: textOf(tokens.slice(i, next)), role: 'food' });
+  for (let i = 0; i < tokens.length;) {
+    const token = tokens[i];
+    const length = nameLength(tokens, i, knownName);
+    const text = length > 0 ? textOf(tokens.slice(i, i + length)) : undefined;
+    if (text) found.push({ ...token, text, role: 'food' });
     // A verb's endings say nothing that the later steps need.
     else if (token.role !== 'ending') found.push(token);
-  });
+    i += Math.max(length, 1);
+  }
   return found;
 }

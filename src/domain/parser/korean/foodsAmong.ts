@@ -1,104 +1,50 @@
 import { isBareHead } from './foodKinds';
+import { meansTheFood } from './homonyms';
 import { isListedKoreanFood } from './koreanNames';
-import { isAmount, isMark, isParticle, isSeparator, isVerb, mayBeFood, type Token } from './token';
-import { MOSTLY_OTHER_WORDS, SOMETIMES_OTHER_WORDS } from './words/nameParts';
-import { wordSet } from './wordSets';
+import { hasNonFoodParticle, isCounted, isEdge, isPlace, nextVerb, nextWord } from './neighbours';
+import { isParticle, isSeparator, isVerb, mayBeFood, type Token } from './token';
 
-const mostlyOtherWords = wordSet(MOSTLY_OTHER_WORDS);
-const sometimesOtherWords = wordSet(SOMETIMES_OTHER_WORDS);
-
-const PLACE_PARTICLE = /^(에서|에선|서$)/;
-/** Particles of who, where, when and how, which the thing eaten does not take. */
-const NON_FOOD_PARTICLE =
-  /^(에서|에선|에[게는도]|엔|한테|께서|부터|마다|처럼|보다|으?[로론]|쯤|[이가의서표용]$)/;
-const LOOK_AHEAD = 8;
-
-/** What the sentence goes on to, past the word's particles and any adverbs. */
-function nextWord(tokens: readonly Token[], index: number): Token | undefined {
-  const ahead = tokens.slice(index + 1, index + LOOK_AHEAD);
-  return ahead.find((token) => !isParticle(token) && token.role !== 'adverb');
-}
-
-function isCounted(tokens: readonly Token[], index: number): boolean {
-  const start = isParticle(tokens[index + 1]) ? index + 2 : index + 1;
-  return isAmount(tokens[start]) && tokens[start + 1]?.role !== 'otherCounter';
-}
-
-function isEdge(token: Token | undefined): boolean {
-  return token === undefined || isMark(token);
+/** A remark closes a sentence with a word that is no food: 케이크까지 클리어, 맛집 발견. */
+function isRemark(tokens: readonly Token[], index: number): boolean {
+  const before = tokens[index - 1];
+  if (isParticle(before)) return tokens[index - 2]?.role === 'food';
+  return isVerb(before) || before?.role === 'noun';
 }
 
 /** An unknown word is a food where a food would stand: counted, eaten, or an item of a list. */
 function standsLikeFood(tokens: readonly Token[], index: number, isBareList: boolean): boolean {
   const before = tokens[index - 1];
   const after = tokens[index + 1];
-  if (after?.role === 'particle' && NON_FOOD_PARTICLE.test(after.text)) return false;
-  if (after?.text === ':' || after?.text === ']') return false;
-  if (before?.role === 'joiner' && tokens[index - 2]?.role === 'food' && !mayBeFood(after))
-    return true;
-  if (after?.text === '에') return false;
   const next = nextWord(tokens, index);
-  // "민수랑 같이 먹음" names company, "하차푸리랑 콜라" a dish.
-  if (after?.role === 'joiner') return mayBeFood(tokens[index + 2]) && !isPlace(tokens, index + 2);
-  if (isCounted(tokens, index) || next?.role === 'eat') return true;
+  const isLabel = after?.text === ':' || after?.text === ']';
+  if (isLabel || hasNonFoodParticle(tokens, index) || next?.role === 'verb') return false;
   // Beside a food it is a maker or a flavour, unless only spaces separate the foods.
-  if (mayBeFood(next) || before?.role === 'food') return isBareList;
-  const isRemark = isVerb(before) || (isParticle(before) && tokens[index - 2]?.role === 'food');
-  return isEdge(next) && !isRemark;
+  if (mayBeFood(after) || after?.role === 'quality') return isBareList;
+  if (isCounted(tokens, index)) return true;
+  if (before?.role === 'food' || before?.role === 'unknown') return isBareList;
+  if (before?.role === 'joiner' && tokens[index - 2]?.role === 'food') return true;
+  // "민수랑 같이 먹음" names company, "청소하고 라면" a chore, and "하차푸리랑 콜라" a dish.
+  if (after?.role === 'joiner') {
+    const isAction = after.text === '하고' && tokens[index].text.length === 2;
+    return after.text !== '에' && !isAction && mayBeFood(next) && !isPlace(tokens, index + 2);
+  }
+  if (after?.text === '을' || after?.text === '를') return nextVerb(tokens, index)?.role === 'eat';
+  if (next?.role === 'eat' || (before?.role === 'time' && after?.role === 'time')) return true;
+  return isEdge(next) && !isRemark(tokens, index);
 }
 
-function isPlace(tokens: readonly Token[], index: number): boolean {
-  const after = tokens[index + 1];
-  return after?.role === 'particle' && PLACE_PARTICLE.test(after.text);
-}
-
-/** 전 is "before" and 밤 is "night", unless they are counted, eaten or listed with foods. */
-function meansFood(tokens: readonly Token[], index: number): boolean {
-  const before = tokens[index - 1];
-  const after = tokens[index + 1];
-  if (isParticle(after)) return /^([을를도만과와랑]|이랑|하고)$/.test(after?.text ?? '');
-  if (isCounted(tokens, index) || before?.role === 'food' || before?.role === 'joiner') return true;
-  const isTime = before?.role === 'noun' || before?.role === 'adverb' || isVerb(before);
-  return (
-    !isTime &&
-    before?.role !== 'otherCounter' &&
-    after?.text !== ':' &&
-    (isEdge(after) || after?.role === 'eat')
-  );
-}
-
-/** 배 is a pear until it hurts, 차 is tea until one is in it, and 김 is laver except in "간 김에". */
-function meansSomethingElse(tokens: readonly Token[], index: number): boolean {
-  const after = tokens[index + 1];
-  if (after?.role === 'particle' && NON_FOOD_PARTICLE.test(after.text)) return true;
-  if (after?.text === '에' && isVerb(tokens[index - 1])) return true;
-  const next = nextWord(tokens, index);
-  const isInList = tokens[index - 1]?.role === 'food' || tokens[index - 1]?.role === 'joiner';
-  return (
-    !isInList &&
-    (next?.role === 'verb' ||
-      next?.role === 'noun' ||
-      next?.role === 'not' ||
-      next?.role === 'unknown')
-  );
-}
-
-function isMeantAsFood(tokens: readonly Token[], index: number, name: string): boolean {
-  if (mostlyOtherWords().has(name)) return meansFood(tokens, index);
-  if (sometimesOtherWords().has(name)) return !meansSomethingElse(tokens, index);
-  return isListedKoreanFood(name) || (!isBareHead(name) && !isPlace(tokens, index));
+function hasOnlySpaces(tokens: readonly Token[]): boolean {
+  return !tokens.some((token) => isSeparator(token) || isParticle(token) || isVerb(token));
 }
 
 /** The tokens that name a food where they stand. */
 export function foodsAmong(tokens: readonly Token[]): Token[] {
-  // With nothing but spaces between its words, each word of a text is an item of its own.
-  const isBareList = !tokens.some(
-    (token) => isSeparator(token) || isParticle(token) || isVerb(token),
-  );
-  return tokens.filter((token, i) => {
-    switch (token.role) {
+  const isBareList = hasOnlySpaces(tokens);
+  return tokens.filter(({ role, text }, i) => {
+    switch (role) {
       case 'food':
-        return isMeantAsFood(tokens, i, token.text);
+        if (isListedKoreanFood(text)) return meansTheFood(tokens, i);
+        return !isBareHead(text) && !isPlace(tokens, i);
       case 'latin':
         return !isPlace(tokens, i);
       case 'unknown':

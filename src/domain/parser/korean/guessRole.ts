@@ -2,6 +2,7 @@ import { disassembleCompleteCharacter, hasBatchim } from 'es-hangul';
 import { lexicon } from './lexicon';
 import type { Role } from './token';
 import { DISH_SYLLABLES, NON_FOOD_ENDINGS } from './words/nameParts';
+import { GIVEN_NAME_SYLLABLES } from './words/nonFoods';
 import { SURE_VERB_ENDINGS } from './words/verbs';
 import { wordSet } from './wordSets';
 
@@ -12,7 +13,8 @@ const VERB_FINALS = ['ㅆ', 'ㅂㅅ', 'ㄴㅎ', 'ㄹㅎ', 'ㅎ'];
 const VERB_VOWELS = ['ㅕ', 'ㅜㅓ'];
 
 const dishSyllables = wordSet(DISH_SYLLABLES);
-const nonFoodEndings = wordSet(NON_FOOD_ENDINGS);
+const nameSyllables = wordSet(GIVEN_NAME_SYLLABLES);
+export const nonFoodEndings = wordSet(NON_FOOD_ENDINGS);
 const verbEndings = wordSet(SURE_VERB_ENDINGS);
 
 /** What an unlisted word is, going by how it ends. The longest ending that is known decides. */
@@ -23,8 +25,16 @@ export function guessRole(word: string): Role {
     if (isFoodEnding(ending)) return 'food';
     if (verbEndings().has(ending)) return 'verb';
   }
+  // Words for how something was done repeat themselves: 벌컥벌컥, 허겁지겁.
+  if (word.length === 4 && word[1] === word[3] && hasBatchim(word)) return 'adverb';
+  if (isGivenName(word)) return 'person';
   if (looksConjugated(word)) return 'verb';
   return word.length === 1 ? 'noun' : 'unknown';
+}
+
+function isGivenName(word: string): boolean {
+  const isShaped = word.length === 2 || word.slice(2) === '이';
+  return isShaped && nameSyllables().has(word[0]) && nameSyllables().has(word[1]);
 }
 
 function isFoodEnding(ending: string): boolean {
@@ -35,7 +45,7 @@ function isFoodEnding(ending: string): boolean {
 /** Loanwords put a vowel before a last 다, 고 or 게 (엠파나다); verb stems mostly do not (늦다). */
 function looksConjugated(word: string): boolean {
   if (/.[다고게아어]$/.test(word) && hasBatchim(word.slice(-2, -1))) return true;
-  const last = disassembleCompleteCharacter(word.slice(-1));
+  const last = disassembleCompleteCharacter(word.replace(/(?<=.)[서도야]$/, '').slice(-1));
   if (last && !last.jongseong && VERB_VOWELS.includes(last.jungseong)) return true;
   return [...word].some((syllable) =>
     VERB_FINALS.includes(disassembleCompleteCharacter(syllable)?.jongseong ?? ''),

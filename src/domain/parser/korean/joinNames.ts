@@ -1,6 +1,5 @@
-import { isGarnish, isIngredient, namesDish } from './foodKinds';
-import { isKoreanDrink } from './koreanNames';
-import { isSeparator, mayBeFood, textOf, type Token } from './token';
+import { couldFlavour, namesDish } from './foodKinds';
+import { isAmount, isParticle, isSeparator, mayBeFood, textOf, type Token } from './token';
 import { TRAILING_QUALITIES } from './words/nameParts';
 import { wordSet } from './wordSets';
 
@@ -14,12 +13,12 @@ interface Pair {
   after: Token | undefined;
 }
 
-/** Someone who separates foods with commas or 랑 means one food by "소고기 미역국". */
+/** Two words that share one comma, particle or amount are one food: 소고기 미역국 한 그릇. */
 function isOneListItem({ before, first, second, after }: Pair): boolean {
   if (mayBeFood(before) || mayBeFood(after)) return false;
-  if (!isSeparator(before) && !isSeparator(after)) return false;
-  const isDish = second.text.length > 1 && !isIngredient(second.text) && !isGarnish(second.text);
-  return isIngredient(first.text) && isDish && !isKoreanDrink(second.text);
+  const isClosed = isSeparator(after) || isParticle(after) || isAmount(after);
+  if (!isClosed && !isSeparator(before)) return false;
+  return couldFlavour(first.text, second.text);
 }
 
 function joinedName(pair: Pair): string | undefined {
@@ -41,11 +40,14 @@ function joinedName(pair: Pair): string | undefined {
 export function joinNames(tokens: readonly Token[]): Token[] {
   const joined: Token[] = [];
   tokens.forEach((token, i) => {
+    // A comma before the next meal separates meals, and says nothing about foods.
+    const after =
+      tokens[i + 1]?.role === 'comma' && tokens[i + 2]?.role === 'time' ? undefined : tokens[i + 1];
     let second = token;
     while (second.role === 'food' || second.role === 'quality') {
       const first = joined.at(-1);
       if (!first || !mayBeFood(first)) break;
-      const text = joinedName({ before: joined.at(-2), first, second, after: tokens[i + 1] });
+      const text = joinedName({ before: joined.at(-2), first, second, after });
       if (text === undefined) break;
       joined.pop();
       second = { text, role: 'food', isAttached: first.isAttached };

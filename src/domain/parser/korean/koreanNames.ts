@@ -1,9 +1,12 @@
+import { once } from '../once';
 import { DRINKS } from './words/drinks';
 import * as ingredients from './words/ingredients';
 import * as koreanDishes from './words/koreanDishes';
 import { NICKNAMES, SPELLINGS } from './words/spellings';
 import * as worldDishes from './words/worldDishes';
-import { entriesOf, onFirstUse, wordSet } from './wordSets';
+import { groupsOf, wordSet } from './wordSets';
+
+const LONGEST_LISTED_NAME = 10;
 
 const foods = wordSet(
   ...Object.values(ingredients),
@@ -13,13 +16,13 @@ const foods = wordSet(
 );
 const drinks = wordSet(DRINKS);
 const generics = wordSet(ingredients.GENERIC);
-const spellings = onFirstUse(() => keptByOther(SPELLINGS));
-const otherSpelling = onFirstUse(() => new RegExp([...spellings().keys()].join('|'), 'g'));
+const spellings = once(() => keptByOther(SPELLINGS));
+const otherSpelling = once(() => new RegExp([...spellings().keys()].join('|'), 'g'));
 
-export const nicknames = onFirstUse(() => keptByOther(NICKNAMES));
+export const nicknames = once(() => keptByOther(NICKNAMES));
 
 function keptByOther(list: string): ReadonlyMap<string, string> {
-  return new Map(entriesOf(list).flatMap(([kept, others]) => others.map((other) => [other, kept])));
+  return new Map(groupsOf(list).flatMap(([kept, others]) => others.map((other) => [other, kept])));
 }
 
 /** Writes every food in a text in the one spelling that the lists use: 달걀찜 → 계란찜. */
@@ -36,7 +39,7 @@ export function tidyKoreanName(name: string): string {
 
 /** The longest listed food that a name ends in, which in Korean says what kind of food it is. */
 export function listedEndingOf(name: string): string | undefined {
-  for (let start = 0; start < name.length; start++) {
+  for (let start = Math.max(0, name.length - LONGEST_LISTED_NAME); start < name.length; start++) {
     if (foods().has(name.slice(start))) return name.slice(start);
   }
   return undefined;

@@ -1,4 +1,5 @@
 import { combineCharacter, disassembleCompleteCharacter } from 'es-hangul';
+import { once } from '../once';
 import { listedKoreanFoods, nicknames } from './koreanNames';
 import type { Role } from './token';
 import * as grammar from './words/grammar';
@@ -6,11 +7,11 @@ import { QUALITIES, SAVOURY_HEADS, SWEET_HEADS } from './words/nameParts';
 import * as nonFoods from './words/nonFoods';
 import { COMBINATIONS } from './words/spellings';
 import { EATING_NOUNS, EATING_VERBS, OTHER_VERBS, VERB_ENDINGS } from './words/verbs';
-import { entriesOf, onFirstUse, wordsOf } from './wordSets';
+import { groupsOf, wordsOf } from './wordSets';
 
 const VERB_FINALS = ['ㄴ', 'ㄹ', 'ㅁ', 'ㅂ', 'ㅆ'];
 
-export const combinations = onFirstUse(() => new Map(entriesOf(COMBINATIONS)));
+export const combinations = once(() => new Map(groupsOf(COMBINATIONS)));
 
 /** 마시 → 마시, 마신, 마실, 마심, 마십; 마셔 → 마셨. */
 function verbForms(stem: string): string[] {
@@ -46,7 +47,8 @@ function wordsByRole(): [Role, string[]][] {
     ['me', wordsOf(nonFoods.ME)],
     ['person', wordsOf(nonFoods.PEOPLE)],
     ['adverb', wordsOf(nonFoods.ADVERBS, grammar.PARTLY)],
-    ['noun', wordsOf(MEALS_AND_TIMES, PLACES, BODY_AND_FEELINGS, ACTIVITIES_AND_THINGS)],
+    ['time', wordsOf(MEALS_AND_TIMES)],
+    ['noun', wordsOf(PLACES, BODY_AND_FEELINGS, ACTIVITIES_AND_THINGS)],
     ['eat', [...eatingNouns, ...wordsOf(EATING_VERBS, ...eatingStems).flatMap(verbForms)]],
     ['verb', wordsOf(OTHER_VERBS).flatMap(verbForms)],
   ];
@@ -56,7 +58,7 @@ function wordsByRole(): [Role, string[]][] {
  * The roles of every listed word. The beginning of a word is there too, with no roles, so that a
  * search can stop as soon as no word starts that way.
  */
-export const lexicon = onFirstUse((): ReadonlyMap<string, readonly Role[]> => {
+export const lexicon = once((): ReadonlyMap<string, readonly Role[]> => {
   const roles = new Map<string, Role[]>();
   for (const [role, words] of wordsByRole()) {
     for (const word of words) {

@@ -13,13 +13,13 @@ function piecesOf({ role, text }: Token, knownName: KnownName): KoreanPiece[] {
   if (role === 'latin') return [{ kind: 'latin', text }];
   const own = knownName(text);
   if (own !== undefined) return [{ kind: 'food', name: own }];
-  const names = combinations().get(text) ?? [tidyKoreanName(text.toLowerCase())];
+  const names = combinations().get(text) ?? [tidyKoreanName(text)];
   return names.map((name) => ({ kind: 'food', name: knownName(name) ?? name }));
 }
 
-/** The Korean foods of a text, and its runs of Latin text and emoji, in order. */
+/** The Korean foods of an NFC text, and its runs of Latin text and emoji, in order. */
 export function parseKorean(text: string, knownName: KnownName): KoreanPiece[] {
-  const words = readTokens(respell(text.normalize('NFC')));
+  const words = readTokens(respell(text.toLowerCase()));
   const names = attachQualities(joinNames(findWholeNames(words, knownName)));
   return foodsAmong(dropUneaten(names)).flatMap((food) => piecesOf(food, knownName));
 }

@@ -22,26 +22,26 @@ const RUNS: [Role | 'hangul', string][] = [
   ['stop', String.raw`[\n\r.!?…~)\]}>]`],
   ['latin', String.raw`[\ud83c-\ud83e][\udc00-\udfff]|☕`],
 ];
-const RUN = new RegExp(RUNS.map(([, pattern]) => `(${pattern})`).join('|'), 'gi');
+const RUN = new RegExp(RUNS.map(([, pattern]) => `(${pattern})`).join('|'), 'g');
 const START: Token = { text: '', role: 'stop', isAttached: false };
 
 function roleOf(match: RegExpMatchArray): Role | 'hangul' {
   const role = RUNS[match.indexOf(match[0], 1) - 1]?.[0] ?? 'stop';
   if (role !== 'latin') return role;
   // The Korean lists hold the Latin words that are no food in a Korean text: GS25, PT.
-  return lexicon().get(match[0].toLowerCase())?.[0] ?? role;
+  return lexicon().get(match[0])?.[0] ?? role;
 }
 
 /** Cuts a text into words, particles, amounts and marks, each with its role. */
 export function readTokens(text: string): Token[] {
   const tokens: Token[] = [];
   let end = -1;
-  for (const match of text.matchAll(RUN)) {
+  for (let match = RUN.exec(text); match; match = RUN.exec(text)) {
     const isAttached = match.index === end;
     end = match.index + match[0].length;
     const role = roleOf(match);
     if (role === 'hangul') {
-      const isLast = !/^ ?[가-힣a-z]/i.test(text.slice(end, end + 2));
+      const isLast = !/^ ?[가-힣a-z]/.test(text.slice(end, end + 2));
       tokens.push(...splitWord(match[0], tokens.at(-1) ?? START, isAttached, isLast));
     } else {
       tokens.push({ text: match[0], role, isAttached });

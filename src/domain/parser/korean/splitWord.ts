@@ -38,7 +38,7 @@ function readListed(
 ): Token[] | undefined {
   for (const token of openings(text, previous, isAttached)) {
     const rest = text.slice(token.text.length);
-    if (rest === '' && canEndWord(previous, token)) return [token];
+    if (rest === '' && canEndWord(token)) return [token];
     const attempt = token.role + rest.length;
     if (deadEnds.has(attempt)) continue;
     const tokens = readListed(rest, token, true, deadEnds);

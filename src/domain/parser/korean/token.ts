@@ -6,6 +6,7 @@ export type Role =
   | 'quality'
   | 'person'
   | 'me'
+  | 'time'
   | 'noun'
   | 'adverb'
   | 'number'

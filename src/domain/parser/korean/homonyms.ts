@@ -1,0 +1,41 @@
+import { hasNonFoodParticle, isCounted, isEdge, nextWord } from './neighbours';
+import { isParticle, isVerb, type Token } from './token';
+import { MOSTLY_OTHER_WORDS, SOMETIMES_OTHER_WORDS } from './words/nameParts';
+import { wordSet } from './wordSets';
+
+const mostlyOtherWords = wordSet(MOSTLY_OTHER_WORDS);
+const sometimesOtherWords = wordSet(SOMETIMES_OTHER_WORDS);
+const FOOD_PARTICLE = /^([을를도만과와랑]|이랑|하고)$/;
+
+function followsFood(tokens: readonly Token[], index: number): boolean {
+  const before = tokens[index - 1];
+  return (before?.role === 'joiner' ? tokens[index - 2] : before)?.role === 'food';
+}
+
+/** 전 is "before" and 밤 is "night", unless they are counted or listed with foods. */
+function isSurelyFood(tokens: readonly Token[], index: number): boolean {
+  const after = tokens[index + 1];
+  if (isParticle(after)) return FOOD_PARTICLE.test(after.text);
+  if (isCounted(tokens, index)) return true;
+  const endsItem = (isEdge(after) && after?.text !== ':') || after.role === 'eat';
+  return endsItem && (followsFood(tokens, index) || isEdge(tokens[index - 1]));
+}
+
+/** 배 is a pear until it hurts, 차 is tea until one is in it, and 김 is laver except in "간 김에". */
+function isSurelyOtherWord(tokens: readonly Token[], index: number): boolean {
+  if (hasNonFoodParticle(tokens, index)) return true;
+  if (followsFood(tokens, index) || isCounted(tokens, index)) return false;
+  const before = tokens[index - 1];
+  const next = nextWord(tokens, index);
+  const followsAction =
+    isVerb(before) || before?.role === 'otherCounter' || before?.role === 'noun';
+  if (followsAction && (isEdge(next) || tokens[index + 1].text === '에')) return true;
+  return !isEdge(next) && !['food', 'quality', 'eat', 'time'].includes(next?.role ?? '');
+}
+
+/** Whether a listed food that is spelt like another word means the food where it stands. */
+export function meansTheFood(tokens: readonly Token[], index: number): boolean {
+  const { text } = tokens[index];
+  if (mostlyOtherWords().has(text)) return isSurelyFood(tokens, index);
+  return !sometimesOtherWords().has(text) || !isSurelyOtherWord(tokens, index);
+}
