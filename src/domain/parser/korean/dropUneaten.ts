@@ -1,5 +1,6 @@
 import { isGarnish, isIngredient } from './foodKinds';
-import { isAmount, isParticle, isVerb, mayBeFood, textOf, type Token } from './token';
+import { wordBefore } from './neighbours';
+import { isParticle, isVerb, mayBeFood, textOf, type Token } from './token';
 import { PARTLY } from './words/grammar';
 import { wordSet } from './wordSets';
 
@@ -45,13 +46,6 @@ function denialAt(tokens: readonly Token[], i: number): Denial | undefined {
   }
 }
 
-/** The nearest word before `index` that is more than a particle, an amount or an adverb. */
-function wordBefore(tokens: readonly Token[], index: number): number {
-  let i = index - 1;
-  while (isParticle(tokens[i]) || isAmount(tokens[i]) || tokens[i]?.role === 'adverb') i--;
-  return i;
-}
-
 /** "고수랑 숙주 빼고" leaves out both, but "김밥이랑 오이 뺀 냉면" only the cucumber. */
 function sharesDenial(
   earlier: Token,
@@ -71,7 +65,7 @@ function deniedFoods(tokens: readonly Token[], index: number, denial: Denial): T
   while (tokens[i - 1]?.role === (followsItsVerb ? 'eat' : 'aside')) i--;
   i = wordBefore(tokens, i);
   const denied: Token[] = [];
-  let food = tokens[i];
+  let food: Token | undefined = tokens[i];
   while (food && mayBeFood(food)) {
     denied.push(food);
     const link =

@@ -7,8 +7,8 @@ import { isParticle, isSeparator, isVerb, mayBeFood, type Token } from './token'
 /** A remark closes a sentence with a word that is no food: 케이크까지 클리어, 맛집 발견. */
 function isRemark(tokens: readonly Token[], index: number): boolean {
   const before = tokens[index - 1];
-  if (isParticle(before)) return tokens[index - 2]?.role === 'food';
-  return isVerb(before) || before?.role === 'noun';
+  if (isParticle(before)) return tokens[index - 2]?.role === 'food' || /^[이가]$/.test(before.text);
+  return isVerb(before) || ['noun', 'counter', 'amount'].includes(before?.role);
 }
 
 /** An unknown word is a food where a food would stand: counted, eaten, or an item of a list. */

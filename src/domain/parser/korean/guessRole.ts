@@ -7,6 +7,7 @@ import { SURE_VERB_ENDINGS } from './words/verbs';
 import { wordSet } from './wordSets';
 
 const LONGEST_ENDING = 6;
+const EATING_START = /^(먹[어었엇]|마[셔셨셧])/;
 /** Final consonants of the past tense and of verb stems, which no food name has: 했, 없, 많, 싫. */
 const VERB_FINALS = ['ㅆ', 'ㅂㅅ', 'ㄴㅎ', 'ㄹㅎ', 'ㅎ'];
 /** The same for the vowels that end a verb: 돌려, 채워. */
@@ -19,6 +20,7 @@ const verbEndings = wordSet(SURE_VERB_ENDINGS);
 
 /** What an unlisted word is, going by how it ends. The longest ending that is known decides. */
 export function guessRole(word: string): Role {
+  if (EATING_START.test(word)) return 'eat';
   for (let start = Math.max(0, word.length - LONGEST_ENDING); start < word.length; start++) {
     const ending = word.slice(start);
     if (nonFoodEndings().has(ending)) return 'noun';

@@ -1,10 +1,13 @@
-import { hasNonFoodParticle, isCounted, isEdge, nextWord } from './neighbours';
-import { isParticle, isVerb, type Token } from './token';
-import { MOSTLY_OTHER_WORDS, SOMETIMES_OTHER_WORDS } from './words/nameParts';
+import { isKoreanGeneric } from './koreanNames';
+import { hasNonFoodParticle, isCounted, isEdge, nextWord, wordBefore } from './neighbours';
+import { isParticle, isVerb, mayBeFood, type Token } from './token';
+import { MOSTLY_OTHER_WORDS, PARTS_OF_A_DISH, SOMETIMES_OTHER_WORDS } from './words/nameParts';
 import { wordSet } from './wordSets';
 
 const mostlyOtherWords = wordSet(MOSTLY_OTHER_WORDS);
 const sometimesOtherWords = wordSet(SOMETIMES_OTHER_WORDS);
+const partsOfADish = wordSet(PARTS_OF_A_DISH);
+const LABEL_ENDING = /^([은는:]|으?로는?)$/;
 const FOOD_PARTICLE = /^([을를도만과와랑]|이랑|하고)$/;
 
 function followsFood(tokens: readonly Token[], index: number): boolean {
@@ -33,9 +36,28 @@ function isSurelyOtherWord(tokens: readonly Token[], index: number): boolean {
   return !isEdge(next) && !['food', 'quality', 'eat', 'time'].includes(next?.role ?? '');
 }
 
+/** "밥 먹었어" is "I had a meal". It is rice when it is counted or goes with another food. */
+function isWordForMeal(tokens: readonly Token[], index: number): boolean {
+  const before = tokens[wordBefore(tokens, index)];
+  return (
+    tokens[index + 1]?.text === '먹' &&
+    !mayBeFood(before) &&
+    before?.role !== 'comma' &&
+    before?.role !== 'eat'
+  );
+}
+
+/** A generic word that introduces a food (안주로 골뱅이) or is a part of one (라면 국물). */
+function isAboutAnotherFood(tokens: readonly Token[], index: number): boolean {
+  if (LABEL_ENDING.test(tokens[index + 1]?.text ?? '')) return true;
+  return partsOfADish().has(tokens[index].text) && tokens[index - 1]?.role === 'food';
+}
+
 /** Whether a listed food that is spelt like another word means the food where it stands. */
 export function meansTheFood(tokens: readonly Token[], index: number): boolean {
   const { text } = tokens[index];
+  if (text === '밥') return !isWordForMeal(tokens, index);
+  if (isKoreanGeneric(text)) return !isAboutAnotherFood(tokens, index);
   if (mostlyOtherWords().has(text)) return isSurelyFood(tokens, index);
   return !sometimesOtherWords().has(text) || !isSurelyOtherWord(tokens, index);
 }

@@ -17,6 +17,13 @@ export function nextWord(tokens: readonly Token[], index: number): Token | undef
   );
 }
 
+/** The index of the nearest earlier word that is more than a particle, an amount or an adverb. */
+export function wordBefore(tokens: readonly Token[], index: number): number {
+  let i = index - 1;
+  while (isParticle(tokens[i]) || isAmount(tokens[i]) || tokens[i]?.role === 'adverb') i--;
+  return i;
+}
+
 export function nextVerb(tokens: readonly Token[], index: number): Token | undefined {
   return ahead(tokens, index).find(isVerb);
 }

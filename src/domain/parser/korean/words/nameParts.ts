@@ -53,3 +53,6 @@ export const MOSTLY_OTHER_WORDS = `전 밤 간 게 난 마 티 랩 롤`;
 
 /** Foods spelt like another word: belly, car, while, going. */
 export const SOMETIMES_OTHER_WORDS = `배 차 김 감`;
+
+/** After a food these add nothing to it: 라면 국물. */
+export const PARTS_OF_A_DISH = `국물 건더기 육수 토핑 고명`;
