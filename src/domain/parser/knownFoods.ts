@@ -1,4 +1,4 @@
-import { addOwnName } from './english/englishNames';
+import { addOwnName } from './english/addOwnName';
 import type { PhraseTree } from './english/phraseTree';
 import { foodKey } from './foodName';
 import { hasHangul, plainText } from './plainText';

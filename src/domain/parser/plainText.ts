@@ -28,5 +28,5 @@ export function hasHangul(text: string): boolean {
 
 /** The identity of a name that is already tidy. */
 export function keyOfTidyName(name: string): string {
-  return withoutAccents(name).replace(/[\s'-]/g, '');
+  return withoutAccents(name).replace(/[\s\p{P}]/gu, '') || name;
 }

@@ -1,19 +1,18 @@
 import { disassemble } from 'es-hangul';
-import { distance } from 'fastest-levenshtein';
 import { listedEnglishFoods, unlistedWordsOf } from './english/englishNames';
 import { foodKey, isListedFood, tidyFoodName } from './foodName';
 import { indexKnownFoods, type KnownFood } from './knownFoods';
 import { listedKoreanFoods } from './korean/koreanNames';
 import { once } from './once';
 import { hasHangul, keyOfTidyName } from './plainText';
+import { slipsAllowedIn, slipsBetween } from './slips';
 
 interface Candidate {
   name: string;
   letters: string;
 }
 
-const SHORTEST_FOR_ONE_SLIP = 5;
-const SHORTEST_FOR_TWO_SLIPS = 9;
+const FEWEST_LETTERS = 4;
 
 const listedCandidates = once(() =>
   [...listedEnglishFoods(), ...listedKoreanFoods()].map((name) => candidate(name, name)),
@@ -56,8 +55,8 @@ function lettersOf(name: string): string {
 
 function nearest(name: string, candidates: readonly Candidate[]): string | undefined {
   const typed = lettersOf(name);
-  if (typed.length < SHORTEST_FOR_ONE_SLIP) return undefined;
-  let allowed = typed.length < SHORTEST_FOR_TWO_SLIPS || hasHangul(name) ? 1 : 2;
+  if (typed.length < FEWEST_LETTERS) return undefined;
+  let allowed = hasHangul(name) ? 1 : slipsAllowedIn(typed);
   let best: string | undefined;
   for (const { name: offer, letters } of candidates) {
     // People seldom get the first letter wrong, and a different one is usually a different food.
@@ -68,10 +67,4 @@ function nearest(name: string, candidates: readonly Candidate[]): string | undef
     allowed = slips - 1;
   }
   return best;
-}
-
-/** Two edits that only move a letter, as in "chikcen" or "brocolli", are one slip of the fingers. */
-function slipsBetween(a: string, b: string): number {
-  const edits = distance(a, b);
-  return edits === 2 && [...a].sort().join('') === [...b].sort().join('') ? 1 : edits;
 }

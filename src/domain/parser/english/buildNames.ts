@@ -1,22 +1,18 @@
-import { lexicon } from './lexicon';
+import { describedAfter, foodsOf, listedFood } from './foodsOf';
 import { nameOf } from './nameOf';
-import { splitRun } from './splitRun';
-import { isFood, type Role, type Term } from './term';
-
-const NAME_PARTS = new Set<Role>(['food', 'unknown', 'qualifier', 'variety', 'form', 'brand']);
+import { isFood, KEPT_IN_A_NAME, type Term } from './term';
 
 /** Replaces each run of name words with its foods, and leaves the words around them in place. */
 export function buildNames(terms: readonly Term[]): Term[] {
   const built: Term[] = [];
   let run: Term[] = [];
   for (const term of terms) {
-    if (term.role === 'descriptor') continue;
-    if (NAME_PARTS.has(term.role)) {
+    if (KEPT_IN_A_NAME.has(term.role) || term.role === 'descriptor' || term.role === 'brand') {
       run.push(term);
     } else if (term.role === 'free' && isFood(run.at(-1))) {
       run.push({ role: 'qualifier', name: `${nameOf(run.splice(-1))}-free` });
     } else {
-      if (run.length > 0) addRun(built, run);
+      if (run.length > 0) addRun(built, run, term);
       run = [];
       built.push(term.role === 'emoji' ? { ...term, role: 'food' } : term);
     }
@@ -25,60 +21,43 @@ export function buildNames(terms: readonly Term[]): Term[] {
   return built;
 }
 
-function addRun(built: Term[], run: readonly Term[]): void {
+function addRun(built: Term[], run: readonly Term[], next?: Term): void {
+  const before = built[built.length - 1]?.role;
+  if ((before === 'comma' || before === 'bracket') && describeLastFood(built, run, next)) return;
+  // In "not very good sushi" the "not" ends at "good".
+  if (before === 'not' && run[0].role === 'descriptor') built.push(run[0]);
+
   if (run.length === 1 && run[0].role === 'food') built.push(run[0]);
-  else if (run.some(isFood))
-    foodsOf(run.filter((term) => term.role !== 'brand')).forEach((food) => built.push(food));
-  else addFoodless(built, run);
+  else if (!run.some(isFood)) built.push(standIn(run));
+  else for (const food of foodsOf(run, before === 'without')) built.push(food);
 }
 
-function foodsOf(run: readonly Term[]): Term[] {
-  const inverted = run.length === 2 ? listedFood([run[1], run[0]]) : undefined;
-  let end = run.length;
-  while (isDescribing(run[end - 1])) end--;
-
-  const foods = splitRun(run.slice(0, end))
-    .filter((name) => name.some(isFood))
-    .map(foodOf);
-  // Food databases put the kind last: "tea peppermint".
-  if (inverted && foods.length === 2 && !run[1].isPlural) return [inverted];
-  return [...foods.slice(0, -1), describedAfter(foods[foods.length - 1], run.slice(end))];
+/** Folds a remark into the food before it: "latte (decaf)", "rice, brown", "milk (oat)". */
+function describeLastFood(built: Term[], run: readonly Term[], next?: Term): boolean {
+  const food = built[built.length - 2];
+  if (!isFood(food)) return false;
+  const isBracketed = built[built.length - 1].name === '(' && next?.name === ')';
+  const described = run.some(isFood) ? kindOf(food, run, isBracketed) : describedAfter(food, run);
+  if (!described || described === food) return false;
+  // In "toast, decaf" the decaf is a drink of its own.
+  if (run[0].alone && !isBracketed && food.group !== 'drink' && !listedFood([described]))
+    return false;
+  built.splice(-2, 2, described);
+  return true;
 }
 
-/** Describing words with no food: they belong to the one before, as in "latte (decaf)", or stand for one. */
-function addFoodless(built: Term[], run: readonly Term[]): void {
-  const [food, gap] = built.slice(-2);
-  if (isFood(food) && (gap?.role === 'comma' || gap?.role === 'bracket')) {
-    const described = describedAfter(food, run);
-    if (
-      described !== food &&
-      (gap.role === 'bracket' || !run[0].alone || listedFood([described]))
-    ) {
-      built.splice(-2, 2, described);
-      return;
-    }
-  }
-  const alone = run.find((term) => term.alone)?.alone;
-  const brand = run.find((term) => term.role === 'brand');
-  built.push(brand ?? { role: alone ? 'brand' : 'ordinary', name: alone ?? nameOf(run) });
+/** "Cheese, cheddar" is only cheddar, but "toast, avocado" is two foods. */
+function kindOf(food: Term, run: readonly Term[], isBracketed: boolean): Term | undefined {
+  if (run.length > 1 || (!isBracketed && run[0].group !== food.group)) return undefined;
+  const kind = listedFood([run[0], food]);
+  return isBracketed || kind?.name === run[0].name ? kind : undefined;
 }
 
-function describedAfter(food: Term, words: readonly Term[]): Term {
-  return words.filter(isDescribing).reduce((described, word) => {
-    const name = [word, described];
-    return listedFood(name) ?? (word.role === 'qualifier' ? foodOf(name) : described);
-  }, food);
-}
-
-function isDescribing(term: Term): boolean {
-  return term.role === 'qualifier' || term.role === 'variety';
-}
-
-function listedFood(terms: readonly Term[]): Term | undefined {
-  return lexicon().foods.get(nameOf(terms));
-}
-
-function foodOf(terms: readonly Term[]): Term {
-  const role = terms.some((term) => term.role === 'food') ? 'food' : 'unknown';
-  return { ...terms[terms.length - 1], role, name: nameOf(terms) };
+/** What a run without a food stands for: "a decaf", "had Thai", "McDonald's", or nothing. */
+function standIn(run: readonly Term[]): Term {
+  const word =
+    run.find((term) => term.alone) ??
+    run.find((term) => term.role === 'brand' || term.role === 'cuisine');
+  if (word?.alone) return { role: 'food', name: word.alone };
+  return word ?? { role: 'ordinary', name: run[0].name };
 }

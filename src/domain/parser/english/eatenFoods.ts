@@ -1,79 +1,92 @@
-import { isFood, type FoodGroup, type Role, type Term } from './term';
+import { endOfClause, endOfLeftOut, skipSmallWords } from './reach';
+import { isFood, type Role, type Term } from './term';
 
-/** What may stand between "didn't" and its food: "didn't really have any of the cake". */
-const BEFORE_THE_FOOD = new Set<Role>([
-  'eating',
-  'serving',
+const BEFORE_A_TAKING_BACK = new Set<Role>([
+  'food',
+  'unknown',
+  'stop',
+  'comma',
+  'bracket',
+  'and',
+  'self',
   'aside',
-  'amount',
-  'determiner',
-  'from',
-  'wish',
 ]);
-/** Nobody leaves these out of another food, so "no sugar and toast" is toast eaten. */
-const STANDS_ALONE = new Set<FoodGroup | undefined>([
-  'dish',
-  'drink',
-  'bread',
-  'sweet',
-  'snack',
-  'fruit',
-]);
+const FURTHEST_LOOK_BACK = 8;
 
 /** The foods among the terms, less those that were left out, only wanted, or someone else's. */
 export function eatenFoods(terms: readonly Term[]): Term[] {
   const eaten: Term[] = [];
-  let index = 0;
-  while (index < terms.length) {
-    const term = terms[index++];
-    if (isFood(term)) eaten.push(term);
-    else if (term.role === 'without' || term.role === 'not') index = endOfLeftOut(terms, index);
-    else if (term.role === 'wish') index = endOfClause(terms, index);
-    else if (term.role === 'person' && isSomeoneElseEating(terms, index - 1))
-      index = endOfClause(terms, index + 1);
-    else if (term.role === 'leftOut' && terms.slice(Math.max(0, index - 5), index).some(isFood))
-      eaten.pop();
+  for (let index = 0; index < terms.length;) {
+    if (isFood(terms[index])) eaten.push(terms[index]);
+    else if (takesBack(eaten[eaten.length - 1], terms, index)) eaten.pop();
+    index = nextEaten(terms, index);
   }
   return eaten;
 }
 
-function endOfLeftOut(terms: readonly Term[], start: number): number {
-  let last = skipSmallWords(terms, terms[start]?.name === ':' ? start + 1 : start);
-  if (!isFood(terms[last])) return start;
-
-  // Commas carry it on only in a list that "or" closes: "without onion, garlic or chili".
-  for (let index = last; ;) {
-    const hasOxfordComma = terms[index + 1]?.role === 'comma' && terms[index + 2]?.role === 'or';
-    const linkAt = index + (hasOxfordComma ? 2 : 1);
-    const link = terms[linkAt]?.role;
-    const next = link === 'or' ? skipSmallWords(terms, linkAt + 1) : linkAt + 1;
-    if (!isFood(terms[next])) return last + 1;
-    if (
-      link === 'or' ||
-      (link === 'and' && index === last && isAlsoLeftOut(terms[next], terms[last]))
-    )
-      last = next;
-    else if (link !== 'comma') return last + 1;
-    index = next;
+/** The index of the next term to read, past any foods that this one rules out. */
+function nextEaten(terms: readonly Term[], index: number): number {
+  const next = index + 1;
+  switch (terms[index].role) {
+    case 'without':
+    case 'not':
+      return endOfLeftOut(terms, next);
+    case 'wish':
+      return endOfUneatenClause(terms, next);
+    case 'habit':
+      return isTodayDifferent(terms, next) ? endOfClause(terms, next) : next;
+    case 'person':
+      return isSomeoneElseEating(terms, index) ? endOfUneatenClause(terms, next) : next;
+    // "Substituted chicken with tofu" and "substituted tofu for chicken" both mean tofu.
+    case 'substitute':
+      return terms[skipSmallWords(terms, next) + 1]?.name === 'with'
+        ? endOfLeftOut(terms, next)
+        : next;
+    case 'in':
+      return terms[index].name === 'for' &&
+        terms[index - 2]?.name.startsWith('sub') &&
+        isFood(terms[index - 1])
+        ? endOfLeftOut(terms, next)
+        : next;
+    default:
+      return next;
   }
 }
 
-function isAlsoLeftOut(food: Term, leftOut: Term): boolean {
-  return food.group === leftOut.group || !STANDS_ALONE.has(food.group);
+/** "Was craving cake, so I had some" was eaten after all: the "I had" names nothing else. */
+function endOfUneatenClause(terms: readonly Term[], start: number): number {
+  const end = endOfClause(terms, start);
+  const verb = terms
+    .slice(end, end + 4)
+    .findIndex((term) => term.role === 'eating' || term.role === 'not');
+  if (verb < 0 || terms[end + verb].role === 'not') return end;
+  const object = terms.slice(end + verb + 1, endOfClause(terms, end + verb + 1));
+  const refersBack =
+    object[0]?.role === 'amount' || ['some', 'it', 'them', 'a'].includes(object[0]?.name);
+  return refersBack && !object.some(isFood) ? start : end;
 }
 
-function skipSmallWords(terms: readonly Term[], start: number): number {
-  let index = start;
-  while (index < terms.length && BEFORE_THE_FOOD.has(terms[index].role)) index++;
-  return index;
+/** "Onions removed", "fries but didn't eat them", "tea, no wait, coffee". */
+function takesBack(food: Term | undefined, terms: readonly Term[], index: number): boolean {
+  const { role } = terms[index];
+  if (role !== 'leftOut' && role !== 'correction') return false;
+  const recent = terms.slice(Math.max(0, index - FURTHEST_LOOK_BACK), index);
+  if (
+    !food ||
+    recent.filter(isFood).at(-1) !== food ||
+    !BEFORE_A_TAKING_BACK.has(terms[index - 1].role)
+  )
+    return false;
+  const next = terms[index + 1]?.role === 'comma' ? index + 2 : index + 1;
+  return role === 'leftOut' || isFood(terms[skipSmallWords(terms, next)]);
 }
 
-function endOfClause(terms: readonly Term[], start: number): number {
-  for (let index = skipSmallWords(terms, start); index < terms.length; index++) {
-    const { role } = terms[index];
-    if (role === 'stop' || role === 'comma' || role === 'self' || role === 'eating') return index;
-  }
-  return terms.length;
+/** "I usually have oatmeal, but today waffles". With no such turn, the habit is the meal. */
+function isTodayDifferent(terms: readonly Term[], start: number): boolean {
+  const end = endOfClause(terms, start);
+  return terms
+    .slice(end, end + 3)
+    .some(({ name }) => name === 'today' || name === 'tonight' || name === 'this');
 }
 
 /** "My wife had steak", but not "me and my wife had steak" or "with my wife had steak". */

@@ -1,38 +1,31 @@
 import { lexicon } from './lexicon';
-import { nameOf } from './nameOf';
-import { addPhrase, type PhraseTree } from './phraseTree';
-import { matchAt, readTerms } from './readTerms';
+import { wordOf } from './nameOf';
+import { isUnlisted, matchAt, readTerms } from './readTerms';
 import { splitWords } from './splitWords';
-import { isFood, type FoodGroup, type Role, type Term } from './term';
+import { isFood, KEPT_IN_A_NAME, type FoodGroup, type Term } from './term';
 
-const LETTER_OR_DIGIT = /[\p{L}\d]/u;
-const RESPELT: readonly Role[] = ['food', 'emoji', 'qualifier', 'variety', 'form', 'brand'];
-const GRAMMAR: readonly Role[] = [
-  'and',
-  'or',
-  'with',
-  'without',
-  'not',
-  'determiner',
-  'comma',
-  'stop',
-];
-
-/** Unlike parsing, this drops no word: the user chose the name. */
-export function tidyEnglishName(name: string): string {
-  const words = splitWords(name.replaceAll('&', ' and '));
-  const terms: Term[] = [];
+/** Unlike parsing, this drops no word and no sign: the user chose the name. */
+export function tidyEnglishName(typed: string): string {
+  const name = typed.replace(/ ?& ?/g, ' and ').trim();
+  const words = splitWords(name);
+  let tidy = '';
+  let position = 0;
   for (let start = 0; start < words.length;) {
     const { term, end } = matchAt(words, start);
-    const typed = words
-      .slice(start, end)
-      .map((word) => word.typed)
-      .filter((piece) => LETTER_OR_DIGIT.test(piece));
-    if (RESPELT.includes(term.role)) terms.push(term);
-    else if (typed.length > 0) terms.push({ role: 'unknown', name: typed.join(' ') });
-    start = end;
+    const from = name.indexOf(words[start].typed, position);
+    tidy += name.slice(position, from);
+    for (; start < end; start++)
+      position = name.indexOf(words[start].typed, position) + words[start].typed.length;
+    tidy += wordOf(
+      isRespelt(term) ? term : { role: 'unknown', name: name.slice(from, position) },
+      end === words.length,
+    );
   }
-  return terms.length > 0 ? nameOf(terms) : name;
+  return tidy + name.slice(position);
+}
+
+function isRespelt({ role }: Term): boolean {
+  return KEPT_IN_A_NAME.has(role) || role === 'emoji' || role === 'brand';
 }
 
 export function isListedEnglishFood(tidyName: string): boolean {
@@ -40,7 +33,7 @@ export function isListedEnglishFood(tidyName: string): boolean {
 }
 
 export function listedEnglishFoods(): string[] {
-  return [...lexicon().foods.keys()];
+  return [...new Set(lexicon().foods.values())].map((food) => food.name);
 }
 
 /** A name's last food decides, before any "with": "yuzu tea with honey" is a drink. */
@@ -48,37 +41,12 @@ export function englishGroupOf(tidyName: string): FoodGroup | undefined {
   const terms = readTerms(splitWords(tidyName));
   const extras = terms.findIndex((term) => term.role === 'with' || term.role === 'in');
   const main = extras > 0 ? terms.slice(0, extras) : terms;
-  return main.filter((term) => isFood(term) || term.role === 'form').at(-1)?.group;
+  const last = main.filter((term) => isFood(term) || term.role === 'form').at(-1);
+  return last?.name === 'drink' ? 'drink' : last?.group;
 }
 
 export function unlistedWordsOf(tidyName: string): string[] {
-  return readTerms(splitWords(tidyName))
-    .filter((term) => term.role === 'unknown')
-    .map((term) => term.name);
-}
-
-/** Makes one of the user's names a phrase, which joins other foods as its last word would. */
-export function addOwnName(ownFoods: PhraseTree, name: string): void {
-  if (isListedEnglishFood(name)) return;
-  const words = splitWords(name);
-  const terms = readTerms(words);
-  const last = terms.at(-1);
-  // One unknown word is found without help, and a food called "and" must not break every meal.
-  if (!last || (terms.length === 1 && (isFood(last) || GRAMMAR.includes(last.role)))) return;
-
-  const tidy = tidyEnglishName(name);
-  const isDescribing = terms.length === 1 && (last.role === 'qualifier' || last.role === 'variety');
-  const term: Term = isDescribing
-    ? { ...last, alone: tidy }
-    : {
-        role: 'food',
-        name: tidy,
-        group: last.group ?? 'dish',
-        ending: last.ending?.takesSeveral ? last.ending : undefined,
-      };
-  addPhrase(
-    ownFoods,
-    words.map((word) => word.stem),
-    term,
-  );
+  return splitWords(tidyName)
+    .filter(isUnlisted)
+    .map((word) => word.typed);
 }

@@ -1,26 +1,48 @@
 import { once } from '../once';
+import { fits } from './splitRun';
 import type { Term } from './term';
 import { wordSetOf } from './wordList';
-import { FILLING_PAIRS } from './words/endings';
+import { FILLED_DISHES, FILLING_PAIRS } from './words/fillings';
 
 const pairs = once(() => wordSetOf(FILLING_PAIRS));
+const filledDishes = once(() => wordSetOf(FILLED_DISHES));
 
 /** Keeps "ham and cheese" together before a dish such as sandwich. Elsewhere they are two foods. */
 export function joinFillings(terms: readonly Term[]): Term[] {
   const joined: Term[] = [];
   for (let index = 0; index < terms.length; index++) {
-    const pair = terms[index + 1]?.role === 'and' ? pairAt(terms, index) : undefined;
-    joined.push(pair ?? terms[index]);
-    if (pair) index += 2;
+    if (terms[index + 1]?.role !== 'and' || !isFillingAt(terms, index)) {
+      joined.push(terms[index]);
+      continue;
+    }
+    const [first, , second] = terms.slice(index, index + 3);
+    // "Bacon, egg and cheese sandwich"
+    if (
+      terms[index - 1]?.role === 'comma' &&
+      isPair(terms[index - 2], first) &&
+      isPair(terms[index - 2], second)
+    )
+      joined.pop();
+    joined.push({ role: 'food', name: `${first.name} and ${second.name}`, group: second.group });
+    index += 2;
   }
   return joined;
 }
 
-function pairAt(terms: readonly Term[], index: number): Term | undefined {
-  const [first, , second, dish] = terms.slice(index, index + 4);
-  if (!dish?.ending || !second.group || first.isPlural || second.isPlural) return undefined;
-  if (!dish.ending.after.includes(second.group)) return undefined;
-  const name = `${first.name} and ${second.name}`;
-  const isPair = pairs().has(name) || pairs().has(`${second.name} and ${first.name}`);
-  return isPair ? { role: 'food', name, group: second.group } : undefined;
+function isFillingAt(terms: readonly Term[], index: number): boolean {
+  const dish = terms[index + 3];
+  if (!dish?.ending || terms[index + 1].name !== 'and') return false;
+  const [first, , second] = terms.slice(index, index + 3);
+  if (!first.group || first.isPlural || second.isPlural || !fits(second, dish.ending)) return false;
+  if (pairs().has(`${first.name} and ${second.name}`)) return true;
+  if (first.group === 'dish' || !dish.ending.after.includes(first.group)) return false;
+  if (isPair(first, second)) return true;
+
+  // In "steak with broccoli and onion soup" the "and" belongs to the list.
+  const before = terms[index - 1]?.role;
+  return filledDishes().has(dish.name) && before !== 'with' && before !== 'comma';
+}
+
+function isPair(a: Term | undefined, b: Term): boolean {
+  return pairs().has(`${a?.name} and ${b.name}`) || pairs().has(`${b.name} and ${a?.name}`);
 }

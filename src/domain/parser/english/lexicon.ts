@@ -1,15 +1,15 @@
 import { once } from '../once';
 import { FOOD_LISTS, ROLE_LISTS } from './lists';
-import { addPhrase, type PhraseTree } from './phraseTree';
+import { addPhrase, termOfWord, type PhraseTree } from './phraseTree';
 import { stemsOf } from './splitWords';
 import type { Ending, FoodGroup, Role, Term } from './term';
 import { entriesOf } from './wordList';
-import { CUISINES, MEANINGS_ALONE } from './words/describing';
-import { ENDINGS } from './words/endings';
+import { MEANINGS_ALONE } from './words/describing';
+import { ENDINGS, ENDINGS_BY_GROUP } from './words/endings';
 
 interface Lexicon {
   phrases: PhraseTree;
-  /** The listed foods, by stored name. */
+  /** The listed foods, by each of their listed spellings. */
   foods: Map<string, Term>;
 }
 
@@ -28,12 +28,21 @@ export const lexicon = once((): Lexicon => {
   return built;
 });
 
+export function listedRole(stem: string): Role | undefined {
+  return termOfWord(lexicon().phrases, stem)?.role;
+}
+
 function addFoods({ phrases, foods }: Lexicon): void {
   for (const [group, lists] of Object.entries(FOOD_LISTS) as [FoodGroup, string[]][]) {
     for (const spellings of lists.flatMap(entriesOf)) {
       const name = spellings[0];
-      const term: Term = foods.get(name) ?? { role: 'food', name, group, ending: endingOf(name) };
-      foods.set(name, term);
+      const term: Term = foods.get(name) ?? {
+        role: 'food',
+        name,
+        group,
+        ending: endingOf(name, group),
+      };
+      for (const spelling of spellings) foods.set(spelling, term);
       addSpellings(phrases, spellings, term);
     }
   }
@@ -41,8 +50,6 @@ function addFoods({ phrases, foods }: Lexicon): void {
 
 function addOtherWords(phrases: PhraseTree): void {
   const alone = new Map(Object.entries(MEANINGS_ALONE));
-  for (const [cuisine] of entriesOf(CUISINES)) alone.set(cuisine, `${cuisine} food`);
-
   for (const [role, lists] of Object.entries(ROLE_LISTS) as [Role, string[]][]) {
     for (const spellings of lists.flatMap(entriesOf)) {
       const name = spellings[0];
@@ -66,7 +73,8 @@ function addSpellings(phrases: PhraseTree, spellings: readonly string[], term: T
 }
 
 /** "Noodle soup" takes more foods as soup does, but "soy sauce" is complete as it is. */
-function endingOf(name: string): Ending | undefined {
+function endingOf(name: string, group: FoodGroup): Ending | undefined {
   const ofLastWord = endings().get(name.slice(name.lastIndexOf(' ') + 1));
-  return endings().get(name) ?? (ofLastWord?.takesSeveral ? ofLastWord : undefined);
+  const isComplete = group === 'flavour' || group === 'nut' || group === 'dairy';
+  return endings().get(name) ?? (isComplete ? undefined : (ofLastWord ?? ENDINGS_BY_GROUP[group]));
 }

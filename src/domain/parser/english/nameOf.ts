@@ -6,7 +6,7 @@ export function nameOf(terms: readonly Term[]): string {
   return terms.map((term, index) => wordOf(term, index === terms.length - 1)).join(' ');
 }
 
-function wordOf({ role, name }: Term, isLast: boolean): string {
+export function wordOf({ role, name }: Term, isLast: boolean): string {
   if (isLast) return role === 'unknown' ? singularOf(name) : name;
   // Oats are stored in the plural, but an oat pancake is not an "oats pancake".
   return role === 'food' && !name.includes(' ') ? singularOf(name) : name;

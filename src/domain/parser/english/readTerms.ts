@@ -1,40 +1,67 @@
-import { guessTerm } from './guessTerm';
-import { lexicon } from './lexicon';
+import { guessTerm, roleOfInflection } from './guessTerm';
+import { lexicon, listedRole } from './lexicon';
+import { nearWord } from './nearWord';
 import { longestPhrase, termOfWord, type Match, type PhraseTree } from './phraseTree';
 import type { Word } from './splitWords';
-import type { Term } from './term';
+import { singularOf, stemOf } from './stem';
+import { KEPT_IN_A_NAME, type Term } from './term';
+import { vocabulary } from './vocabulary';
+
+const NO_PHRASES: PhraseTree = {};
+const PLAIN_WORD = /^[a-z]{3,20}$/;
 
 /** Gives each word its role, taking the longest phrase among the lists and the user's own foods. */
-export function readTerms(words: readonly Word[], ownFoods: PhraseTree = {}): Term[] {
+export function readTerms(typedWords: readonly Word[], ownFoods = NO_PHRASES): Term[] {
+  const words = typedWords.map(seeThroughTypo);
   const terms: Term[] = [];
   for (let start = 0; start < words.length;) {
-    const { term, end } = matchAt(words, start, ownFoods);
-    const isPlural = term.role === 'food' && isPluralOf(words[end - 1], term);
-    terms.push(isPlural ? { ...term, isPlural } : term);
-    start = end;
+    const listed = matchAt(words, start);
+    const own = ownFoods.next && longestPhrase(ownFoods, typedWords, start);
+    const isOwn = own !== undefined && endsBetweenPhrases(words, listed.end, own.end);
+    terms.push(isOwn ? own.term : asTyped(listed, words, start));
+    start = isOwn ? own.end : listed.end;
   }
   return terms;
 }
 
-export function matchAt(words: readonly Word[], start: number, ownFoods: PhraseTree = {}): Match {
-  const listed = listedAt(words, start) ?? { term: guessTerm(words[start]), end: start + 1 };
-  const own = longestPhrase(ownFoods, words, start);
-  return own && own.end >= listed.end ? own : listed;
+/** The user's "fried sweet potato" must not cut "fried sweet potato fries" in two. */
+function endsBetweenPhrases(words: readonly Word[], from: number, end: number): boolean {
+  let boundary = from;
+  while (boundary < end) boundary = matchAt(words, boundary).end;
+  return boundary === end;
 }
 
-function listedAt(words: readonly Word[], start: number): Match | undefined {
+export function matchAt(words: readonly Word[], start: number): Match {
   const { phrases } = lexicon();
   const match = longestPhrase(phrases, words, start);
-  if (start + 1 === words.length || (match && match.end > start + 1)) return match;
+  if (match && match.end > start + 1) return match;
 
   // One word typed as two, such as "blue berries". Short words are left alone: "me at" is no meat.
   const first = words[start].stem;
-  const second = words[start + 1].stem;
+  const second = words[start + 1]?.stem ?? '';
   const joined =
     first.length > 2 && second.length > 2 ? termOfWord(phrases, first + second) : undefined;
-  return joined?.role === 'food' ? { term: joined, end: start + 2 } : match;
+  if (joined?.role === 'food') return { term: joined, end: start + 2 };
+  return match ?? { term: guessTerm(words[start]), end: start + 1 };
 }
 
-function isPluralOf(word: Word, food: Term): boolean {
-  return word.typed.toLowerCase().endsWith('s') && !food.name.endsWith('s');
+export function isUnlisted({ stem }: Word): boolean {
+  return !vocabulary().has(stem) && PLAIN_WORD.test(stem) && !listedRole(stem);
+}
+
+function seeThroughTypo(word: Word): Word {
+  const meant = isUnlisted(word) && !roleOfInflection(word.stem) && nearWord(word.stem);
+  return meant ? { typed: word.typed, stem: stemOf(meant), isMisspelt: true } : word;
+}
+
+/** A misspelt name stays as typed: its correction is offered, never applied. */
+function asTyped({ term, end }: Match, words: readonly Word[], start: number): Term {
+  if (!KEPT_IN_A_NAME.has(term.role) || term.role === 'unknown') return term;
+  const phrase = words.slice(start, end);
+  const last = words[end - 1].typed.toLowerCase();
+  const isPlural = last.endsWith('s') && !term.name.endsWith('s');
+  if (!phrase.some((word) => word.isMisspelt)) return isPlural ? { ...term, isPlural } : term;
+
+  const others = phrase.slice(0, -1).map((word) => word.typed.toLowerCase());
+  return { ...term, isPlural, name: [...others, isPlural ? singularOf(last) : last].join(' ') };
 }

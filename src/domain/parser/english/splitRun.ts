@@ -1,17 +1,22 @@
-import { isFood, type Term } from './term';
+import { once } from '../once';
+import { isFood, type Ending, type Term } from './term';
+import { wordSetOf } from './wordList';
+import { DISH_STYLES } from './words/fillings';
 
-const MOST_FOODS_IN_A_NAME = 4;
+const styles = once(() => wordSetOf(DISH_STYLES));
+
+// A longer run is a list of strange words, and splitting it keeps the time in line with the text.
+const MOST_TERMS_IN_A_NAME = 8;
 
 /**
  * Splits words with nothing between them into names. English puts the dish last, so each name is
  * grown leftwards from its last word: "apple | spicy chicken sandwich".
  */
 export function splitRun(run: readonly Term[]): Term[][] {
-  const isPair = run.filter((term) => term.role === 'food').length === 2;
   const names: Term[][] = [];
   let name: Term[] = [];
   for (let index = run.length - 1; index >= 0; index--) {
-    if (name.length > 0 && !joins(run[index], name, isPair)) {
+    if (name.length > 0 && !joins(run[index], name)) {
       names.push(name);
       name = [];
     }
@@ -20,28 +25,44 @@ export function splitRun(run: readonly Term[]): Term[][] {
   return [name, ...names.reverse()];
 }
 
-const MOST_TERMS_IN_A_NAME = 8;
-
-function joins(term: Term, name: readonly Term[], isPair: boolean): boolean {
-  if (name.length === MOST_TERMS_IN_A_NAME) return false;
-  if (!term.group) return true;
-  if (name.some((other) => other.name === term.name)) return false;
-  if (name[0].role === 'form') return true;
-  // "Egg toast" is a dish, and "eggs toast" a list.
-  if (term.isPlural) return false;
-
-  const foods = name.filter(isFood);
-  const last = name[name.length - 1];
-  if (last.role !== 'food') return foods.length === 1 && last.role === 'unknown';
-  if (!last.ending) return false;
-  if (isPair && last.ending.inPairAfter.includes(term.group)) return true;
-  const room = last.ending.takesSeveral ? MOST_FOODS_IN_A_NAME : 2;
-  return foods.length < room && last.ending.after.includes(term.group) && !isWholeDish(term);
+/** Whether a whole run reads as one dish, though its words would stay apart in a longer list. */
+export function isOneName(run: readonly Term[]): boolean {
+  const foods = run.filter((term) => term.role === 'food');
+  const ending = foods.at(-1)?.ending;
+  if (foods.length > (ending?.mostFoods ?? 2) || run.length > MOST_TERMS_IN_A_NAME) return false;
+  return foods.slice(0, -1).every((food, index) => {
+    const next = foods[index + 1];
+    if (food.name === next.name || !canDescribe(food, next)) return false;
+    return fits(food, ending) || fits(food, next.ending) || isStyleOf(food, next);
+  });
 }
 
-/** A soup or a cake goes beside another dish, never into it. */
-function isWholeDish(term: Term): boolean {
+export function fits({ group }: Term, ending: Ending | undefined): boolean {
+  if (!group || !ending) return false;
+  return ending.after.includes(group) || ending.aloneAfter.includes(group);
+}
+
+function joins(term: Term, name: readonly Term[]): boolean {
+  if (name.length === MOST_TERMS_IN_A_NAME) return false;
+  if (!term.group || name[0].role === 'form') return true;
+  if (name.some((other) => other.name === term.name)) return false;
+  if (name[0].role === 'link') return !term.isPlural || !name[0].name.endsWith('ed');
+  if (!canDescribe(term, name[name.length - 1])) return false;
+
+  const foods = name.filter(isFood).length;
+  const { role, ending } = name[name.length - 1];
+  if (role === 'unknown') return !name.some((other) => other.role === 'food');
+  return ending !== undefined && foods < ending.mostFoods && ending.after.includes(term.group);
+}
+
+/** "Egg salad" is a dish, but "eggs salad" and "soup salad" are lists. */
+function canDescribe(food: Term, next: Term): boolean {
+  const isWholeDish = food.group === 'dish' && food.ending?.isDish && !food.name.endsWith(' salad');
+  return !food.isPlural && !(isWholeDish && (next.group === 'dish' || next.group === 'bread'));
+}
+
+function isStyleOf(food: Term, { group }: Term): boolean {
   return (
-    term.group === 'dish' && term.ending?.takesSeveral === true && !term.name.endsWith(' salad')
+    styles().has(food.name) && (group === 'protein' || group === 'vegetable' || group === 'grain')
   );
 }

@@ -1,7 +1,7 @@
 import pluralize from 'pluralize';
 import { once } from '../once';
 import { withoutAccents } from '../plainText';
-import { FOOD_LISTS, ROLE_LISTS } from './lists';
+import { vocabulary } from './vocabulary';
 import { entriesOf, wordSetOf } from './wordList';
 import { PLURALS_WITH_OWN_MEANING, SPELLINGS } from './words/spellings';
 
@@ -19,10 +19,6 @@ const spellings = once(
     ),
 );
 const ownPlurals = once(() => wordSetOf(PLURALS_WITH_OWN_MEANING));
-const vocabulary = once(() => {
-  const lists = [...Object.values(FOOD_LISTS), ...Object.values(ROLE_LISTS), SPELLINGS];
-  return new Set(withoutAccents(lists.flat().join(' ')).split(/[\s,=-]+/));
-});
 
 /** The form in which a lower-case word is looked up: no accents, singular, one spelling. */
 export function stemOf(word: string): string {

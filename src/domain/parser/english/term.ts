@@ -21,6 +21,8 @@ export type Role =
   | 'unknown'
   | 'qualifier'
   | 'variety'
+  | 'cuisine'
+  | 'link'
   | 'form'
   | 'brand'
   | 'descriptor'
@@ -49,6 +51,9 @@ export type Role =
   | 'without'
   | 'not'
   | 'wish'
+  | 'habit'
+  | 'substitute'
+  | 'correction'
   | 'leftOut'
   | 'free';
 
@@ -59,20 +64,32 @@ export interface Term {
   group?: FoodGroup;
   /** Set on a food that can end a longer name, as soup ends "lentil soup". */
   ending?: Ending;
-  /** The food that a describing word stands for with none beside it: "a decaf". */
+  /** The food that a word is known to stand for with no other beside it: "a decaf". */
   alone?: string;
   isPlural?: boolean;
   isCapitalised?: boolean;
 }
 
 export interface Ending {
-  /** The groups whose foods join it. */
+  /** The groups whose foods join it wherever they stand before it. */
   after: readonly FoodGroup[];
-  /** The groups that join it only as a pair: "chicken rice", but not "chicken rice peas". */
-  inPairAfter: readonly FoodGroup[];
-  /** Whether it takes several foods, as in "chicken bacon ranch wrap". */
-  takesSeveral: boolean;
+  /** The groups that join it only outside a longer list: "lemon tea", but not "eggs lemon tea". */
+  aloneAfter: readonly FoodGroup[];
+  /** How many foods the name can hold, the ending included. */
+  mostFoods: number;
+  /** A whole dish goes beside another dish, never into it. */
+  isDish?: boolean;
 }
+
+export const KEPT_IN_A_NAME = new Set<Role>([
+  'food',
+  'unknown',
+  'qualifier',
+  'variety',
+  'cuisine',
+  'link',
+  'form',
+]);
 
 export function isFood(term: Term | undefined): boolean {
   return term?.role === 'food' || term?.role === 'unknown';

@@ -1,38 +1,44 @@
 export const MEAT = `
 meat, red meat, deli meat, lunch meat, cold cut, beef, ground beef, minced beef, mince, roast beef,
 corned beef, steak, sirloin, sirloin steak, ribeye, ribeye steak, t-bone steak, flank steak,
-skirt steak, rump steak, strip steak, filet mignon, brisket, short rib, prime rib, oxtail, veal, wagyu,
-tri-tip, pastrami, bresaola, biltong, jerky, beef jerky, pork, ground pork, pork chop, pork belly,
-pork loin, pork shoulder, pork tenderloin, pulled pork, roast pork, rib, spare rib, baby back rib, ham,
-parma ham, serrano ham, gammon, bacon, back bacon, streaky bacon, turkey bacon, bacon bit, lardon,
-pancetta, guanciale, prosciutto, jamon, speck, salami, pepperoni, chorizo, mortadella, bologna,
-capicola, soppressata, nduja, sausage, breakfast sausage, summer sausage, chipolata, bratwurst = brat,
-kielbasa, andouille, frankfurter, wiener, merguez, saveloy, liverwurst, black pudding, haggis, spam,
-scrapple, pate, terrine, foie gras, lamb, ground lamb, lamb chop, roast lamb, mutton, goat, venison,
-bison, elk, boar, rabbit, kangaroo, chicken, chicken breast, chicken thigh, chicken wing, chicken leg,
-chicken drumstick, chicken tender = chicken tenders = tenders, chicken strip, chicken nugget, roast chicken,
-rotisserie chicken, fried chicken, ground chicken, turkey, ground turkey, turkey breast, roast turkey,
-duck, goose, quail, pheasant, poultry, liver, kidney, tripe, tongue, gizzard, offal, bone marrow,
-meatball, patty, nugget, cutlet, chop, breast, thigh, wing, hot wing, drumstick, loin, tenderloin, shank,
-carnitas, carne asada, barbacoa, al pastor, char siu, charcuterie, buffalo chicken, bbq chicken
+skirt steak, rump steak, strip steak, filet mignon, brisket, short rib, prime rib, oxtail, veal,
+wagyu, tri-tip, pastrami, bresaola, biltong, jerky, beef jerky, pork, ground pork, pork chop,
+pork belly, pork loin, pork shoulder, pork tenderloin, pulled pork, roast pork, rib, spare rib,
+baby back rib, ham, parma ham, serrano ham, gammon, bacon, back bacon, streaky bacon, turkey bacon,
+bacon bit, lardon, pancetta, guanciale, prosciutto, jamon, speck, salami, pepperoni, chorizo,
+mortadella, bologna, capicola, soppressata, nduja, sausage, breakfast sausage, summer sausage,
+chipolata, bratwurst = brat, kielbasa, andouille, frankfurter, wiener, merguez, saveloy, liverwurst,
+black pudding, haggis, spam, scrapple, pate, terrine, foie gras, lamb, ground lamb, lamb chop,
+roast lamb, mutton, goat, venison, bison, elk, boar, rabbit, kangaroo, chicken, chicken breast,
+chicken thigh, chicken wing, chicken leg, chicken drumstick,
+chicken tender = chicken tenders = tenders, chicken strip, chicken nugget, roast chicken,
+rotisserie chicken, fried chicken, ground chicken, turkey, ground turkey, turkey breast,
+roast turkey, duck, goose, quail, pheasant, poultry, liver, kidney, tripe, tongue, gizzard, offal,
+bone marrow, meatball, patty, nugget, cutlet, chop, breast, thigh, wing, hot wing, drumstick, loin,
+tenderloin, shank, carnitas, carne asada, barbacoa, al pastor, char siu, charcuterie,
+buffalo chicken, bbq chicken, turkey leg, duck leg, frog leg, leg of lamb, chicken feet,
+chicken apple sausage, canadian bacon, ham hock, pork butt, chuck roast, new york strip = ny strip,
+porterhouse, cornish hen, guinea fowl, partridge, sweetbread, chitlins, boudin, longganisa, sucuk,
+lap cheong, chashu, vienna sausage, black forest ham, honey ham, burger patty, hamburger patty,
+beef brisket, beef sirloin, pork carnitas, turkey pepperoni, turkey ham
 `;
 
 export const SEAFOOD = `
-fish, white fish, seafood, shellfish, salmon, smoked salmon, lox, gravlax, tuna = tuna fish, ahi,
-ahi tuna, albacore, cod, haddock, hake, pollock, plaice, sole, flounder, halibut, turbot, tilapia, basa,
-catfish, trout, rainbow trout, arctic char, bass, sea bass, bream, sea bream, snapper, grouper,
-mahi mahi, swordfish, monkfish, barramundi, yellowtail, hamachi, mackerel, sardine, pilchard, anchovy,
-herring, kipper, whitebait, whiting, carp, perch, pike, walleye, pomfret, eel, unagi, shrimp, prawn,
-king prawn, tiger prawn, scampi, langoustine, crab, crab leg, crab stick, imitation crab, surimi,
-lobster, crayfish, crawfish, clam, mussel, oyster, scallop, cockle, whelk, abalone, squid, calamari,
-octopus, cuttlefish, sea urchin, roe, caviar, escargot, snail, fish finger, fish stick, fish cake,
-crab cake, tuna mayo
+fish, white fish, seafood, shellfish, salmon = salmon fish, smoked salmon, lox, gravlax,
+tuna = tuna fish, ahi, ahi tuna, albacore, cod = cod fish, haddock, hake, pollock, plaice, sole,
+flounder, halibut, turbot, tilapia = tilapia fish, basa, catfish, trout, rainbow trout, arctic char,
+bass, sea bass, bream, sea bream, snapper, grouper, mahi mahi, swordfish, monkfish, barramundi,
+yellowtail, hamachi, mackerel, sardine, pilchard, anchovy, herring, kipper, whitebait, whiting,
+carp, perch, pike, walleye, pomfret, eel, unagi, shrimp, prawn, king prawn, tiger prawn, scampi,
+langoustine, crab, crab leg, crab stick, imitation crab, surimi, lobster, crayfish, crawfish, clam,
+mussel, oyster, scallop, cockle, whelk, abalone, squid, calamari, octopus, cuttlefish, sea urchin,
+roe, caviar, escargot, snail, fish finger, fish stick, fish cake, crab cake, tuna mayo
 `;
 
 export const EGGS = `
 egg, egg white, egg yolk, yolk, scrambled egg, fried egg, poached egg, deviled egg = devilled egg,
 boiled egg = hard-boiled egg = hardboiled egg = soft-boiled egg, scotch egg, quail egg, duck egg,
-century egg
+century egg, egg substitute, egg beater, egg mayo, egg muffin
 `;
 
 export const CHEESES = `
@@ -52,5 +58,7 @@ dairy, butter, ghee, margarine, lard, cream, sour cream = soured cream, whipped 
 heavy cream, whipping cream, double cream, single cream, clotted cream, creme fraiche, crema,
 half and half, creamer, coffee creamer, buttermilk, condensed milk, evaporated milk, milk powder,
 yogurt, greek yogurt, soy yogurt, coconut yogurt, skyr, curd, dahi, fromage frais, coconut cream,
-cool whip, foam, cold foam, lactose
+cool whip, foam, cold foam, lactose, whole milk yogurt, whole milk greek yogurt, almond milk yogurt,
+oat milk yogurt, coconut milk yogurt, oat milk creamer, almond milk creamer,
+i can't believe it's not butter
 `;

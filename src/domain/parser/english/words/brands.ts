@@ -4,29 +4,37 @@
  */
 export const BRANDS = `
 mcdonald's = mc donald's = mcd = maccas = maccies, burger king, wendy's, kfc, popeyes, chick-fil-a,
-taco bell, del taco, chipotle, qdoba, subway, jimmy john's, jersey mike's, panera = panera bread, arby's,
+taco bell, del taco, qdoba, subway, jimmy john's, jersey mike's, panera = panera bread, arby's,
 five guys, in-n-out, shake shack, whataburger, jack in the box, carl's jr, culver's, dairy queen,
 panda express, wingstop, buffalo wild wings, raising cane's, pizza hut, domino's, papa john's,
-little caesars, pizza express, olive garden, applebee's, denny's, ihop, cheesecake factory, sweetgreen,
-nando's, wagamama, greggs, pret = pret a manger, itsu, jollibee, starbucks, dunkin = dunkin donuts,
-tim hortons, costa, peet's, krispy kreme, cinnabon, jamba, baskin robbins, ben & jerry's, häagen-dazs,
-halo top, breyers, talenti, chobani, fage, yoplait, oikos, activia, siggi's, danone = dannon, muller,
-fairlife, oatly, alpro, tropicana, minute maid, cadbury, hershey's, lindt, ghirardelli, godiva, milka,
-nature valley, premier protein, lean cuisine, healthy choice, stouffer's, hot pocket, digiorno, eggo,
-lay's, walkers, kashi
+little caesars, pizza express, olive garden, applebee's, denny's, ihop, cheesecake factory,
+sweetgreen, nando's, wagamama, greggs, pret = pret a manger, itsu, jollibee, starbucks,
+dunkin = dunkin donuts, tim hortons, costa, peet's, krispy kreme, cinnabon, jamba, baskin robbins,
+ben & jerry's, häagen-dazs, halo top, breyers, talenti, chobani, fage, yoplait, oikos, activia,
+siggi's, danone = dannon, muller, fairlife, oatly, alpro, tropicana, minute maid, cadbury,
+hershey's, lindt, ghirardelli, godiva, milka, nature valley, premier protein, lean cuisine,
+healthy choice, stouffer's, hot pocket, digiorno, eggo, lay's, walkers, kashi, smart ones, atkins,
+weight watchers, marie callender's, skinny cow, rice-a-roni
 `;
 
 /** Shops, and makers of too many things to stand for a food. They always go. */
 export const SHOPS = `
-trader joe's = tj's, whole foods, costco, kirkland, walmart, great value, target, kroger, safeway, publix,
-wegmans, heb, aldi, lidl, tesco, sainsbury's, asda, morrisons, waitrose, m and s, marks and spencer,
-co-op, woolworths, coles, ikea, 7-eleven, wawa, doordash, uber eats, grubhub, deliveroo, hello fresh,
-hellofresh, blue apron, gousto, quaker, kellogg's, general mills, nestle, kraft, heinz, campbell's,
-progresso, knorr, hellmann's, hidden valley, newman's own, amy's, annie's, bob's red mill, dave's killer,
-sara lee, pepperidge farm, nabisco, mcvitie's, warburtons, hovis, kingsmill, pillsbury, betty crocker,
-kodiak, barilla, banza, uncle ben's, old el paso, goya, del monte, dole, green giant, birds eye, tyson,
-perdue, oscar mayer, hormel, jimmy dean, boar's head, hillshire farm, applegate, starkist, morningstar,
-gardein, jif, skippy, smucker's, justin's, sabra, sargento, tillamook, kerrygold, lurpak, land o lakes,
-philadelphia, silk, califia, blue diamond, almond breeze, coffee mate, folgers, keurig, lipton, twinings,
-tetley, tazo, pg tips, ocean spray, welch's, planters, optimum nutrition, myprotein, orgain, amul
+trader joe's = tj's, whole foods, costco, kirkland, walmart, great value, target, kroger, safeway,
+publix, wegmans, heb, aldi, lidl, tesco, sainsbury's, asda, morrisons, waitrose, m and s,
+marks and spencer, co-op, woolworths, coles, ikea, 7-eleven, wawa, doordash, uber eats, grubhub,
+deliveroo, hello fresh, hellofresh, blue apron, gousto, quaker, kellogg's, general mills, nestle,
+kraft, heinz, campbell's, progresso, knorr, hellmann's, hidden valley, newman's own, amy's, annie's,
+bob's red mill, dave's killer, sara lee, pepperidge farm, nabisco, mcvitie's, warburtons, hovis,
+kingsmill, pillsbury, betty crocker, kodiak, barilla, banza, uncle ben's, old el paso, goya,
+del monte, dole, green giant, birds eye, tyson, perdue, oscar mayer, hormel, jimmy dean,
+boar's head, hillshire farm, applegate, starkist, morningstar, gardein, jif, skippy, smucker's,
+justin's, sabra, sargento, tillamook, kerrygold, lurpak, land o lakes, philadelphia, silk, califia,
+blue diamond, almond breeze, coffee mate, folgers, keurig, lipton, twinings, tetley, tazo, pg tips,
+ocean spray, welch's, planters, optimum nutrition, myprotein, orgain, amul, aunt jemima,
+nature's own, light and fit, mrs butterworth's, log cabin, wonder, mission, arnold, oroweat,
+country crock, smart balance, earth balance, organic valley, stonyfield, horizon, daisy,
+breakstone's, ore-ida, hunt's, prego, classico, bush's, chef boyardee, kikkoman, frank's, french's,
+ken's, wish-bone, johnsonville, butterball, jennie-o, bumble bee, keebler, little debbie,
+entenmann's, hostess, snyder's, orville redenbacher's, maxwell house, international delight,
+swiss miss, dasani, aquafina, evian, poland spring, mott's, sun-maid, nature's path, cascadian farm
 `;

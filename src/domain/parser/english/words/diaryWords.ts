@@ -1,16 +1,17 @@
 export const MEALS_AND_TIMES = `
-breakfast, brekkie, brekky, bfast, b'fast, bf, brunch, lunch, lunchtime, luncheon, dinner, dinnertime,
-supper, teatime, tea time, for tea, snack, dessert, for pudding, starter, appetizer, appetiser, entree,
-main, course, meal, food, drink, beverage, treat, feast, picnic, potluck, elevenses, nightcap, grub,
-refill, ingredient, recipe, menu, item, ice, ice cube, liquid, today, tonight, tonite, yesterday, yday,
-tomorrow, morning, noon, midday, afternoon, arvo, evening, eve, night, midnight, overnight, bedtime, mid,
-am, pm, o'clock, hour, hr, hrs, minute, min, second, moment, time, day, daily, week, weekend, weekday,
-month, year, ago, monday, tuesday, wednesday, thursday, friday, saturday, sunday, mon, tue, tues, wed,
-thu, thur, fri, sat, sun, january, february, march, april, may, june, july, august, september, october,
-november, december, jan, feb, mar, apr, jun, jul, aug, sep, sept, oct, nov, dec, st, rd, th, spring,
-summer, autumn, fall, winter, christmas, xmas, thanksgiving, easter, halloween, ramadan, iftar, suhoor,
-diwali, eid, birthday, bday, anniversary, wedding, holiday, date night, on a date, first date,
-dinner date, lunch date, out of date, ish
+breakfast, brekkie, brekky, bfast, b'fast, bf, brunch, lunch, lunchtime, luncheon, dinner,
+dinnertime, supper, teatime, tea time, for tea, snack, dessert, for pudding, starter, appetizer,
+appetiser, entree, main, course, meal, food, beverage, treat, feast, picnic, potluck, elevenses,
+nightcap, grub, refill, ingredient, recipe, menu, item, ice, ice cube, liquid, today, tonight,
+tonite, yesterday, yday, morning, noon, midday, afternoon, arvo, evening, eve, night, midnight,
+overnight, bedtime, mid, am, pm, o'clock, hour, hr, hrs, minute, min, second, moment, time, day,
+daily, week, weekend, weekday, month, year, ago, monday, tuesday, wednesday, thursday, friday,
+saturday, sunday, mon, tue, tues, wed, thu, thur, fri, sat, sun, january, february, march, april,
+may, june, july, august, september, october, november, december, jan, feb, mar, apr, jun, jul, aug,
+sep, sept, oct, nov, dec, st, rd, th, spring, summer, autumn, fall, winter, christmas, xmas,
+thanksgiving, easter, halloween, ramadan, iftar, suhoor, diwali, eid, birthday, bday, anniversary,
+wedding, holiday, date night, on a date, first date, dinner date, lunch date, out of date, ish,
+desert, from chipotle
 `;
 
 export const BODY_AND_SYMPTOMS = `

@@ -1,50 +1,59 @@
 export const BAKING = `
-cake, carrot cake, chocolate cake, pound cake, sponge cake, victoria sponge, coffee cake, birthday cake,
-wedding cake, angel food cake, bundt cake, lava cake, layer cake, fruitcake, lemon drizzle cake = lemon drizzle,
-black forest cake, tres leches cake = tres leches, funnel cake, cake pop, cheesecake, cupcake, gateau,
-torte, battenberg, swiss roll, lamington, madeleine, muffin, banana bread, gingerbread, malt loaf,
-teacake, hot cross bun, scone, brownie, blondie, flapjack, cookie, chocolate chip cookie, sugar cookie,
-fortune cookie, cookie dough, snickerdoodle, gingersnap, biscuit, shortbread, shortcake, biscotti, wafer,
-macaron, macaroon, meringue, stroopwafel, pastry, puff pastry, filo, danish, pain au chocolat,
-pain aux raisins, cinnamon roll, cinnamon bun, cinnamon swirl, bear claw, donut, donut hole, cronut,
-cruller, churro, beignet, eclair, profiterole, cream puff, cannoli, baklava, strudel, turnover, pie,
-apple pie, key lime pie, lemon meringue pie, banoffee pie, mince pie, tart, bakewell tart, tarte tatin,
-pastel de nata, pancake, hotcake, waffle, crepe, french toast, blini, panettone, stollen, babka,
-mooncake, pan dulce, concha, pop-tart
+cake, carrot cake, chocolate cake, pound cake, sponge cake, victoria sponge, coffee cake,
+birthday cake, wedding cake, angel food cake, bundt cake, lava cake, layer cake, fruitcake,
+lemon drizzle cake = lemon drizzle, black forest cake, tres leches cake = tres leches, funnel cake,
+cake pop, cheesecake, cupcake, gateau, torte, battenberg, swiss roll, lamington, madeleine, muffin,
+banana bread, gingerbread, malt loaf, teacake, hot cross bun, scone, brownie, blondie, flapjack,
+cookie, chocolate chip cookie, sugar cookie, fortune cookie, cookie dough, snickerdoodle,
+gingersnap, biscuit, shortbread, shortcake, biscotti, wafer, macaron, macaroon, meringue,
+stroopwafel, pastry, puff pastry, filo, danish, pain au chocolat, pain aux raisins, cinnamon roll,
+cinnamon bun, cinnamon swirl, bear claw, donut, donut hole, cronut, cruller, churro, beignet,
+eclair, profiterole, cream puff, cannoli, baklava, strudel, turnover, pie, apple pie, key lime pie,
+lemon meringue pie, banoffee pie, mince pie, tart, bakewell tart, tarte tatin, pastel de nata,
+pancake, hotcake, waffle, crepe, french toast, blini, panettone, stollen, babka, mooncake,
+pan dulce, concha, pop-tart, apple cider donut, cider donut
 `;
 
 export const DESSERTS = `
-ice cream, soft serve, gelato, sorbet, sherbet, frozen yogurt = froyo, sundae, banana split, popsicle,
-ice lolly, ice pop, shaved ice, granita, rocky road, mint chip, mcflurry = mc flurry, magnum, cornetto,
-pudding, rice pudding, chia pudding, bread pudding, bread and butter pudding, sticky toffee pudding,
-christmas pudding, custard, flan, mousse, trifle, parfait, tiramisu, panna cotta, crème brûlée,
-crème caramel, soufflé, pavlova, eton mess, crumble, cobbler, apple crisp, jello = jell-o, mochi, dango,
-taiyaki, bingsu, hotteok, halo-halo, gulab jamun, jalebi, kheer, payasam, halwa, halva, barfi,
-ladoo = laddu = laddoo, rasgulla, rasmalai, kulfi, peda, kaju katli, knafeh, turkish delight, s'mores
+ice cream, soft serve, gelato, sorbet, sherbet, frozen yogurt = froyo, sundae, banana split,
+popsicle, ice lolly, ice pop, shaved ice, granita, rocky road, mint chip, mcflurry = mc flurry,
+magnum, cornetto, pudding, rice pudding, chia pudding, bread pudding, bread and butter pudding,
+sticky toffee pudding, christmas pudding, custard, flan, mousse, trifle, parfait, tiramisu,
+panna cotta, crème brûlée, crème caramel, soufflé, pavlova, eton mess, crumble, cobbler,
+apple crisp, jello = jell-o, mochi, dango, taiyaki, bingsu, hotteok, halo-halo, gulab jamun, jalebi,
+kheer, payasam, halwa, halva, barfi, ladoo = laddu = laddoo, rasgulla, rasmalai, kulfi, peda,
+kaju katli, knafeh, turkish delight, s'mores, coffee ice cream, green tea ice cream,
+matcha ice cream, ice cream sandwich, root beer float, baked alaska, clafoutis, semifreddo,
+spotted dick, knickerbocker glory, angel delight, brigadeiro, alfajor, basbousa, mysore pak,
+shrikhand, bibingka, cendol, yakgwa
 `;
 
 export const CONFECTIONERY = `
-candy, sweets, chocolate bar, candy bar, candy cane, candy corn, cotton candy, fudge, nougat, marzipan,
-praline, brittle, bonbon, marshmallow, gummy, gummy bear, gummy worm, jelly bean, jelly baby, wine gum,
-licorice, lollipop, gum = chewing gum = bubble gum, cough drop, lozenge, easter egg, peanut butter cup,
-fruit snack, fruit leather, fruit roll-up, kit kat, snickers, twix, mars bar, milky way, butterfinger,
-almond joy, reese's, reese's pieces, m&m's = mms, peanut m&m's, skittles, starburst, twizzlers, haribo,
-sour patch kids, swedish fish, jolly rancher, tootsie roll, hershey's kiss, maltesers, smarties, mentos,
-tic tac, toblerone, dairy milk, ferrero rocher, kinder bueno, wispa, crunchie, aero, oreo, chips ahoy,
-fig newton, thin mint, nilla wafer, twinkie, digestive, digestive biscuit, hobnob, rich tea biscuit,
-jaffa cake, custard cream, jammie dodger, tim tam, belvita, parle-g, marie biscuit, pocky
+candy, sweets, chocolate bar, candy bar, candy cane, candy corn, cotton candy, fudge, nougat,
+marzipan, praline, brittle, bonbon, marshmallow, gummy, gummy bear, gummy worm, jelly bean,
+jelly baby, wine gum, licorice, lollipop, gum = chewing gum = bubble gum, cough drop, lozenge,
+easter egg, peanut butter cup = reese's peanut butter cup = reese's cup, fruit snack, fruit leather,
+fruit roll-up, kit kat, snickers, twix, mars bar, milky way, butterfinger, almond joy, reese's,
+reese's pieces, m&m's = mms, peanut m&m's, skittles, starburst, twizzlers, haribo, sour patch kids,
+swedish fish, jolly rancher, tootsie roll, hershey's kiss, maltesers, smarties, mentos, tic tac,
+toblerone, dairy milk, ferrero rocher, kinder bueno, wispa, crunchie, aero, oreo = oreo cookie,
+chips ahoy, fig newton, thin mint, nilla wafer, twinkie, digestive, digestive biscuit, hobnob,
+rich tea biscuit, jaffa cake, custard cream, jammie dodger, tim tam, belvita, parle-g,
+marie biscuit, pocky
 `;
 
 export const SNACKS = `
-chips, potato chips, tortilla chips, corn chips, pita chips, kettle chips, sun chips, crisps, cracker,
-graham cracker, saltine = saltine cracker, water cracker, cream cracker, animal cracker, prawn cracker,
-oatcake, rice cake, corn cake, pretzel, popcorn, kettle corn, pork rind, pork scratching, trail mix,
-bombay mix, chex mix, corn nut, granola bar, protein bar, energy bar, cereal bar, breakfast bar,
-snack bar, fiber bar, energy ball, energy bite, protein ball, energy gel, clif bar = cliff bar,
-kind bar, quest bar, luna bar, rxbar = rx bar, larabar, doritos, cheetos, hot cheetos, fritos, pringles,
-ruffles, tostitos, takis, funyuns, cheez-it, goldfish, triscuit, wheat thins, ritz, ryvita, wotsits,
-quavers, hula hoops, monster munch, twiglets, mini cheddars, slim jim, peperami, lunchable, uncrustable,
-namkeen, bhujia, sev, murukku, khakhra, chikki
+chips, potato chips, tortilla chips, corn chips, pita chips, kettle chips, sun chips, crisps,
+cracker, graham cracker, saltine = saltine cracker, water cracker, cream cracker, animal cracker,
+prawn cracker, oatcake, rice cake, corn cake, pretzel, popcorn, kettle corn, pork rind,
+pork scratching, trail mix, bombay mix, chex mix, corn nut, granola bar, protein bar, energy bar,
+cereal bar, breakfast bar, snack bar, fiber bar, energy ball, energy bite, protein ball, energy gel,
+clif bar = cliff bar, kind bar, quest bar, luna bar, rxbar = rx bar, larabar, doritos, cheetos,
+hot cheetos, fritos, pringles, ruffles, tostitos, takis, funyuns, cheez-it = cheez-it cracker,
+goldfish = goldfish cracker, triscuit = triscuit cracker, wheat thins, ryvita, wotsits, quavers,
+hula hoops, monster munch, twiglets, mini cheddars, slim jim, peperami, lunchable, uncrustable,
+namkeen, bhujia, sev, murukku, khakhra, chikki, ritz cracker = ritz, veggie straw, veggie stick,
+protein bite, cheese puff, sesame stick, pizza roll, bagel bite, snack mix, bar
 `;
 
 export const BREAKFAST_CEREALS = `

@@ -24,21 +24,22 @@ couldn't face, couldn't stomach, not in the mood for, decided against
 export const WISHES = `
 wanted, want, wanna, craving, craved, crave, fancied, wish, wish i had, wish i'd had, wish i could,
 dreaming of, thought about, thinking about, thinking of, considered, tempted by, tempted to,
-going to have, going to eat, going to get, going to make, going to order, gonna have, gonna eat,
-gonna get, gonna make, planning, plan to, planned to, planned on, meant to, supposed to, hoping for,
-almost had, almost ate, almost got, almost ordered, nearly had, nearly ate, nearly got,
-nearly ordered, should have, should've, could have, could've, would have, would've, would love,
-will have, will eat, i'll have, tasted like, tastes like, smelled like, looked like, looks like
+planning, plan to, planned to, planned on, meant to, supposed to, hoping for, almost had,
+almost ate, almost got, almost ordered, nearly had, nearly ate, nearly got, nearly ordered,
+should have, should've, could have, could've, would have, would've, would love, tasted like,
+tastes like, smelled like, looked like, looks like, was going to, were going to, was gonna,
+tomorrow, next time, need to buy, shopping list, would kill for, could murder, i miss, used to
 `;
 
 /** The food before these was not eaten: "burger, onions removed". */
 export const LEFT_OUT = `
 removed, omitted, left out, left off, picked out, picked off, taken out, taken off, scraped off,
 untouched, uneaten, not eaten, sold out, : none, (none), (skipped), didn't eat it, didn't eat them,
-didn't drink it, didn't touch it, didn't touch them, didn't have it, did not eat it, did not eat them,
-did not drink it, never ate it, never drank it, couldn't eat it, couldn't drink it, forgot to eat it,
-forgot to drink it, threw it away, threw it out, threw them away, gave it away, binned it, i said no,
-i declined, i passed, i refused, turned it down
+didn't drink it, didn't touch it, didn't touch them, didn't have it, did not eat it,
+did not eat them, did not drink it, never ate it, never drank it, couldn't eat it,
+couldn't drink it, forgot to eat it, forgot to drink it, threw it away, threw it out,
+threw them away, gave it away, binned it, i said no, i declined, i passed, i refused,
+turned it down, for tomorrow, for later, didn't touch mine, skipped it
 `;
 
 /** Phrases that look like the ones above, though the food was eaten. */
@@ -47,5 +48,21 @@ not much, not many, not a lot of, not too much, not too many, not enough, not on
 not quite, not all, not sure, nothing but, nothing except, nothing apart from, anything except,
 anything but, no idea, want to log, want to add, want to record, want to track, wanted to log,
 didn't eat much, didn't have much, didn't eat all, shouldn't have, should not have, never again,
-oh no, no wait, never had such
+oh no, never had such, couldn't resist, could not resist, can't resist, can't beat,
+couldn't say no to, couldn't avoid, didn't skip, can't live without, can't go without
+`;
+
+/** The rest of the clause is not this meal, if the text goes on to say what today was. */
+export const HABITS = `
+usually, normally, typically, generally
+`;
+
+export const SUBSTITUTES = `
+substitute, substituted, substituting, subbed
+`;
+
+/** The food after these replaces the one before: "tea, no wait, coffee". */
+export const CORRECTIONS = `
+no wait, wait no, i mean, i meant, no sorry, actually no, no actually, scratch that, or rather,
+correction
 `;

@@ -12,25 +12,27 @@ baconator, crunchwrap, crunchwrap supreme, zinger
 
 export const SOUPS_AND_SALADS = `
 soup, chicken soup, noodle soup, chicken noodle soup, tomato soup, vegetable soup, lentil soup,
-french onion soup, matzo ball soup, wedding soup, minestrone, gazpacho, borscht, bouillabaisse,
-consomme, mulligatawny, scotch broth, cullen skink, chowder, clam chowder, bisque, stew, beef stew,
-goulash, gumbo, salad, green salad, garden salad, house salad, chef salad, caesar salad, greek salad,
-cobb salad, waldorf salad, nicoise salad = salade nicoise, caprese, wedge salad, potato salad,
-pasta salad, egg salad, tuna salad, chicken salad, fruit salad, taco salad, three bean salad, coleslaw,
-slaw, panzanella, buddha bowl, grain bowl, power bowl, breakfast bowl, acai bowl, smoothie bowl,
-rice bowl, protein bowl
+french onion soup, matzo ball soup, wedding soup, minestrone = minestrone soup, gazpacho, borscht,
+bouillabaisse, consomme, mulligatawny, scotch broth, cullen skink, chowder, clam chowder, bisque,
+stew, beef stew, goulash, gumbo, salad, green salad, garden salad, house salad, chef salad,
+caesar salad, greek salad, cobb salad, waldorf salad, nicoise salad = salade nicoise, wedge salad,
+potato salad, pasta salad, egg salad, tuna salad, chicken salad, fruit salad, taco salad,
+three bean salad, coleslaw, slaw, panzanella, buddha bowl, grain bowl, power bowl, breakfast bowl,
+acai bowl, smoothie bowl, rice bowl, protein bowl, caprese salad = caprese, tortilla soup,
+veggie bowl
 `;
 
 export const AMERICAN = `
 fries = french fries = french fry, curly fries, home fries, waffle fries, steak fries, cheese fries,
-sweet potato fries, tater tot = tot, hash brown, hash, onion ring, mozzarella stick, jalapeno popper,
-mac and cheese = macaroni and cheese = macaroni cheese = mac cheese, meatloaf, pot roast, pot pie,
-casserole, chili con carne, jambalaya, etouffee, hush puppy, succotash, biscuits and gravy,
-shrimp and grits, chicken and waffles, chicken and dumplings, red beans and rice, pork and beans,
-chicken fried steak, country fried steak, salisbury steak, surf and turf, buffalo wing, burnt end,
-popcorn chicken, pigs in blankets = pig in a blanket, ants on a log, hamburger helper, poutine, omelette,
-denver omelette, western omelette, scramble, eggs benedict, eggs florentine, eggs royale, egg bite,
-avocado toast, stuffed pepper, latke, knish, blintz, stir fry, cheese board, cheese plate, tv dinner
+sweet potato fries, tater tot = tot, hash brown, hash, onion ring, mozzarella stick,
+jalapeno popper, mac and cheese = macaroni and cheese = macaroni cheese = mac cheese, meatloaf,
+pot roast, pot pie, casserole, chili con carne, jambalaya, etouffee, hush puppy, succotash,
+biscuits and gravy, shrimp and grits, chicken and waffles, chicken and dumplings,
+red beans and rice, pork and beans, chicken fried steak, country fried steak, salisbury steak,
+surf and turf, buffalo wing, burnt end, popcorn chicken, pigs in blankets = pig in a blanket,
+ants on a log, hamburger helper, poutine, omelette, denver omelette, western omelette, scramble,
+eggs benedict, eggs florentine, eggs royale, egg bite, avocado toast, stuffed pepper, latke, knish,
+blintz, stir fry, cheese board, cheese plate, tv dinner, fritter
 `;
 
 export const BRITISH = `
@@ -42,14 +44,15 @@ neeps, tatties, ready meal, cauliflower cheese
 `;
 
 export const EUROPEAN = `
-pizza, margherita, calzone, stromboli, bruschetta, antipasto = antipasti, carpaccio, arancini, risotto,
-lasagna, ravioli, tortellini, cannelloni, manicotti, stuffed shell, carbonara, bolognese,
-spaghetti bolognese = spag bol, cacio e pepe, aglio e olio, amatriciana, puttanesca, pasta primavera,
-penne alla vodka, baked ziti, pasta e fagioli, parmigiana, chicken parmesan, eggplant parmesan, piccata,
-chicken marsala, cacciatore, milanese, saltimbocca, osso buco, shrimp scampi, frittata, quiche,
-quiche lorraine, gratin, dauphinoise, scalloped potato, ratatouille, cassoulet, coq au vin,
-beef bourguignon, duck confit, cordon bleu, steak frites, moules, tartare, tartiflette, galette, fondue,
-raclette, rosti, schnitzel, currywurst, sauerbraten, stroganoff, chicken kiev, pierogi, pelmeni, bigos,
-cabbage roll, paella, tapas, patatas bravas, croquette = croqueta, moussaka, souvlaki, gyro, spanakopita,
-pastitsio, saganaki, dolma = dolmades, grape leaf
+pizza, margherita, calzone, stromboli, bruschetta, antipasto = antipasti, carpaccio, arancini,
+risotto, lasagna, ravioli, tortellini, cannelloni, manicotti, stuffed shell, carbonara, bolognese,
+spaghetti bolognese = spag bol, cacio e pepe, aglio e olio, amatriciana, puttanesca,
+pasta primavera, penne alla vodka, baked ziti, pasta e fagioli, parmigiana, chicken parmesan,
+eggplant parmesan, piccata, chicken marsala, cacciatore, milanese, saltimbocca, osso buco,
+shrimp scampi, frittata, quiche, quiche lorraine, gratin, dauphinoise, scalloped potato,
+ratatouille, cassoulet, coq au vin, beef bourguignon, duck confit, cordon bleu, steak frites,
+moules, tartare, tartiflette, galette, fondue, raclette, rosti, schnitzel, currywurst, sauerbraten,
+stroganoff, chicken kiev, pierogi, pelmeni, bigos, cabbage roll, paella, tapas, patatas bravas,
+croquette = croqueta, moussaka, souvlaki, gyro, spanakopita, pastitsio, saganaki, dolma = dolmades,
+grape leaf, cheese pizza, pepperoni pizza
 `;

@@ -3,20 +3,21 @@ taco, street taco, burrito, breakfast burrito, breakfast taco, burrito bowl, que
 fajita, nachos, tostada, tamale, taquito, flauta, chimichanga, chalupa, gordita, sope, torta, elote,
 chilaquiles, huevos rancheros, migas, chili relleno, chili verde, pozole, menudo, birria, frijoles,
 empanada, pupusa, ceviche, lomo saltado, feijoada, pão de queijo, picanha, ropa vieja, picadillo,
-mofongo, tostones, arroz con pollo, gallo pinto, jerk chicken, curry goat, ackee, saltfish, callaloo,
-sofritas
+mofongo, tostones, arroz con pollo, gallo pinto, jerk chicken, curry goat, ackee, saltfish,
+callaloo, sofritas, taco al pastor
 `;
 
 export const EAST_ASIAN = `
 fried rice, egg fried rice, chow mein, lo mein, chow fun, chop suey, dan dan noodle, dumpling,
-soup dumpling, potsticker = pot sticker, wonton, dim sum, siu mai = shumai, har gow, xiao long bao, bao,
-spring roll, egg roll, summer roll, crab rangoon, prawn toast, congee, hot and sour soup, egg drop soup,
-egg foo young, mapo tofu, kung pao chicken, general tso's chicken, orange chicken, sesame chicken,
-cashew chicken, mongolian beef, peking duck, sweet and sour pork, sweet and sour chicken, moo shu pork,
-malatang, sushi, sashimi, nigiri, maki, temaki, california roll, dragon roll, rainbow roll, hand roll,
-onigiri, bento, ramen = ramen noodle, tonkotsu, yakisoba, yakitori, tempura, katsu, tonkatsu,
-katsu curry, katsudon, gyudon, oyakodon, donburi, karaage, gyoza, takoyaki, okonomiyaki, omurice,
-sukiyaki, shabu shabu, hibachi, miso soup, poke, poke bowl, musubi, spam musubi, loco moco
+soup dumpling, potsticker = pot sticker, wonton, dim sum, siu mai = shumai, har gow, xiao long bao,
+bao, spring roll, egg roll, summer roll, crab rangoon, prawn toast, congee, hot and sour soup,
+egg drop soup, egg foo young, mapo tofu, kung pao chicken, general tso's chicken, orange chicken,
+sesame chicken, cashew chicken, mongolian beef, peking duck, sweet and sour pork,
+sweet and sour chicken, moo shu pork, malatang, sushi, sashimi, nigiri, maki, temaki,
+california roll, dragon roll, rainbow roll, hand roll, onigiri, bento, ramen = ramen noodle,
+tonkotsu, yakisoba, yakitori, tempura, katsu, tonkatsu, katsu curry, katsudon, gyudon, oyakodon,
+donburi, karaage, gyoza, takoyaki, okonomiyaki, omurice, sukiyaki, shabu shabu, hibachi, miso soup,
+poke, poke bowl, musubi, spam musubi, loco moco, sushi roll
 `;
 
 /** Korean dishes in Latin letters. Those in Hangul belong to the Korean word lists. */

@@ -1,0 +1,83 @@
+import { parseEnglish } from './parseEnglish';
+
+const expectFoods = (_title, text, foods) => expect(parseEnglish(text, {})).toEqual(foods);
+
+describe('finding the foods', () => {
+  it.each([
+    ['splits on signs', 'cod w/ leek & rice + tea / fig', ['cod', 'leek', 'rice', 'tea', 'fig']],
+    ['splits a bulleted list', '- tomato\n- soup', ['tomato', 'soup']],
+    ['splits dictation', 'had eggs toast and a coffee this morning', ['egg', 'toast', 'coffee']],
+    ['drops amounts', '2 slices of ham, half a pear, 500g rice x3', ['ham', 'pear', 'rice']],
+    ['keeps a number or unit in a name', '7up and pound cake', ['7up', 'pound cake']],
+    ["drops a tracker's figures", '2 eggs (140 kcal, 12g protein)', ['egg']],
+    ['drops opinions and cooking', 'delicious homemade grilled salmon', ['salmon']],
+    ['drops people', 'pizza with Sarah, then tea with Tobias and Ingrid', ['pizza', 'tea']],
+    ['drops a place named after a food', 'a beer at the pizza place', ['beer']],
+    ['drops symptoms', 'burrito, cramps and bloating all evening', ['burrito']],
+    ['drops a web address', 'stew https://example.com/best-dal', ['stew']],
+    ['drops a brand beside its food', 'Chobani yogurt', ['yogurt']],
+    ['keeps a chain that is the whole meal', "McDonald's for lunch", ["mcdonald's"]],
+    ['takes a cuisine alone as the meal', 'had Thai', ['thai food']],
+    ['reads food emoji', '🍓🍰', ['strawberry', 'cake']],
+    ['sees through a typo in an ordinary word', 'toast wiht jam for breakfest', ['toast', 'jam']],
+  ])('%s', expectFoods);
+});
+
+describe('naming them', () => {
+  it.each([
+    ['keeps a fixed name whole', 'mac & cheese and peas', ['mac and cheese', 'pea']],
+    [
+      'joins foods to their dish',
+      'apple chicken bacon wrap tea',
+      ['apple', 'chicken bacon wrap', 'tea'],
+    ],
+    ['joins two fillings', 'ham and cheese sandwich', ['ham and cheese sandwich']],
+    ['splits the same two without a dish', 'ham and cheese', ['ham', 'cheese']],
+    ['reads a plural as the end of a name', 'carrots soup', ['carrot', 'soup']],
+    ['keeps what matters to a gut', 'gf bread, spicy ramen', ['gluten-free bread', 'spicy ramen']],
+    ['moves a remark to the front', 'latte (decaf)', ['decaf latte']],
+    ['turns a database name round', 'Rice, brown, cooked', ['brown rice']],
+    ['makes plurals singular', 'cookies, tomatoes, quiches', ['cookie', 'tomato', 'quiche']],
+    ['leaves other words in -s', 'hummus, fries, oats', ['hummus', 'fries', 'oats']],
+    ['ignores where the space falls', 'icecream, blue berries', ['ice cream', 'blueberry']],
+    ['leaves a misspelt food as typed', 'chiken brocoli', ['chiken', 'brocoli']],
+    ['keeps an unknown dish', 'I had khachapuri for lunch', ['khachapuri']],
+    ['keeps an unknown dish in -ing', 'had jianbing for breakfast', ['jianbing']],
+    ['keeps an unknown dish with its meat', 'chicken xacuti', ['chicken xacuti']],
+    ['keeps a dish in another script', 'борщ and 麻婆豆腐', ['борщ', '麻婆豆腐']],
+  ])('%s', expectFoods);
+});
+
+describe('leaving out what was not eaten', () => {
+  it.each([
+    ['after "no"', 'burger no onions', ['burger']],
+    ['after "hold the"', 'blt hold the mayo', ['blt']],
+    ['after "instead of"', 'rice instead of noodles with tofu', ['rice', 'tofu']],
+    ['after a denied verb', "didn't really have any cake, just tea", ['tea']],
+    ['through a list closed by "or"', 'stew, no onion, garlic or chili', ['stew']],
+    [
+      'through the toppings after "without"',
+      'burger without onion, pickles and tomato',
+      ['burger'],
+    ],
+    ['before "removed"', 'pizza, olives removed', ['pizza']],
+    ['when it is taken back', "got fries but didn't eat them", []],
+    ['when it is corrected', 'tea, no wait, coffee', ['coffee']],
+    ['when it was swapped', 'swapped the fries for salad', ['salad']],
+    ['when it had a substitute', 'substituted tofu for the chicken', ['tofu']],
+    ['when it was only wanted', 'was craving pizza but had soup', ['soup']],
+    ['when it is only the usual', 'I usually have oats but today waffles', ['waffle']],
+    ["when it was someone else's", 'my wife had steak and I had cod', ['cod']],
+  ])('%s', expectFoods);
+});
+
+describe('keeping what was eaten', () => {
+  it.each([
+    ['after the left-out food', 'tea with no milk and a scone', ['tea', 'scone']],
+    ['when "no" is about something else', 'no time for lunch, grabbed a pear', ['pear']],
+    ['when "not" is about the taste', 'not very good sushi', ['sushi']],
+    ['when only part was eaten', "couldn't finish the risotto", ['risotto']],
+    ['when a craving won', 'was craving cake so I had some', ['cake']],
+    ['when it was shared', 'me and my brother had tacos', ['taco']],
+  ])('%s', expectFoods);
+});
