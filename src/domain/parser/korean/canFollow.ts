@@ -1,10 +1,12 @@
 import { hasBatchim } from 'es-hangul';
+import { isGarnish } from './foodKinds';
 import { nonFoodEndings } from './guessRole';
-import { isMark, isParticle, isVerb, type Token } from './token';
+import { isParticle, isVerb, type Token } from './token';
 import { AFTER_CONSONANT, AFTER_VOWEL } from './words/grammar';
 import { wordSet } from './wordSets';
 
 const VERB_AFTER_FOOD = /[빼뺀뺐뺌없넣찍섞끊삶하해했함사샀좋남]/;
+const SPACED_PARTICLE = /^([와과랑에을를]|이랑|하고|에서|으로)$/;
 const CLAUSE_ENDING = /[고구서은는던데]$/;
 
 const afterConsonant = wordSet(AFTER_CONSONANT);
@@ -17,6 +19,10 @@ export function canFollow(previous: Token, token: Token): boolean {
       return token.isAttached && (isVerb(previous) || previous.role === 'ending');
     case 'notAfterVerb':
       return isVerb(previous) || previous.role === 'ending';
+    case 'wish':
+      // 먹을 거야 is a plan, and 먹은 거야 is not.
+      if (/^[거겁건]/.test(token.text)) return /[을실킬]$/.test(previous.text);
+      return !token.isAttached || canRunOn(previous, token);
     case 'counter':
       return previous.role === 'number';
     case 'otherCounter':
@@ -36,8 +42,9 @@ export function canEndWord(token: Token): boolean {
 
 function takesParticle(noun: Token, particle: Token): boolean {
   if (isVerb(noun) || isParticle(noun) || noun.role === 'ending') return false;
-  if (!particle.isAttached)
-    return particle.role === 'joiner' && particle.text !== '나' && !isMark(noun);
+  if (noun.role === 'number' && endsInHangul(noun) && noun.text !== '반') return false;
+  // People put a space before a particle mostly after Latin letters or a bracket.
+  if (!particle.isAttached) return SPACED_PARTICLE.test(particle.text);
   if (afterConsonant().has(particle.text)) return !endsInHangul(noun) || endsInConsonant(noun);
   return !afterVowel().has(particle.text) || !endsInConsonant(noun);
 }
@@ -54,8 +61,10 @@ function endsInConsonant(token: Token): boolean {
 function canRunOn(previous: Token, token: Token): boolean {
   if (!endsInHangul(previous)) return true;
   if (previous.role === 'not') return isVerb(token) || token.role === 'quality';
+  if (previous.role === 'no') return isGarnish(token.text);
   if (previous.role === 'number') return false;
-  if (token.role === 'not' || token.role === 'number' || token.text === '먹') return true;
+  if (token.role === 'number') return !/^[일이삼]$/.test(token.text);
+  if (token.role === 'not' || token.text === '먹') return true;
   if (previous.role === 'unknown') {
     return token.role === 'without' || (token.role === 'amount' && token.text.length > 1);
   }

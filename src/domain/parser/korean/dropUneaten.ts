@@ -1,6 +1,5 @@
-import { isGarnish, isIngredient } from './foodKinds';
-import { wordBefore } from './neighbours';
-import { isParticle, isVerb, mayBeFood, textOf, type Token } from './token';
+import { deniedFoods, type Denial } from './deniedFoods';
+import { isVerb, mayBeFood, textOf, type Token } from './token';
 import { PARTLY } from './words/grammar';
 import { wordSet } from './wordSets';
 
@@ -9,16 +8,13 @@ const ADDING_VERB = /^(넣|들어|뿌|올|얹|바[르른]|발[라랐]|찍|섞|[�
 const SWAP = /^으?로 ?(바[꾸꿔꿨꿈]|대체|변경|교체)/;
 const TOPIC_PARTICLE = /^[은는도]$/;
 
-/** Left out of a dish that was eaten, or not eaten at all. */
-type Denial = 'part' | 'whole';
-
 /** "떡볶이가 땡겨서 시켜 먹음": the wish came true if eating follows with no other food named. */
 function cameTrue(tokens: readonly Token[], wish: number): boolean {
   for (let i = wish + 1; i < tokens.length; i++) {
     const token = tokens[i];
-    if (token?.role === 'eat') return tokens[i + 1]?.role !== 'notAfterVerb';
-    const endsSearch = isVerb(token) ? token?.role !== 'verb' : token?.role === 'not';
-    if (endsSearch || mayBeFood(token) || token?.role === 'stop') return false;
+    if (token.role === 'eat') return tokens[i + 1]?.role !== 'notAfterVerb';
+    const endsSearch = isVerb(token) ? token.role !== 'verb' : token.role === 'not';
+    if (endsSearch || mayBeFood(token) || token.role === 'stop') return false;
   }
   return false;
 }
@@ -29,7 +25,7 @@ function denialOf(verb: Token | undefined, before: Token | undefined): Denial | 
 }
 
 function denialAt(tokens: readonly Token[], i: number): Denial | undefined {
-  switch (tokens[i]?.role) {
+  switch (tokens[i].role) {
     case 'without':
       if (tokens[i - 1]?.role === 'not' || isVerb(tokens[i - 1])) return undefined;
       return TOPIC_PARTICLE.test(tokens[i - 1]?.text ?? '') ? 'whole' : 'part';
@@ -44,36 +40,6 @@ function denialAt(tokens: readonly Token[], i: number): Denial | undefined {
     default:
       return undefined;
   }
-}
-
-/** "고수랑 숙주 빼고" leaves out both, but "김밥이랑 오이 뺀 냉면" only the cucumber. */
-function sharesDenial(
-  earlier: Token,
-  link: Token | undefined,
-  food: Token,
-  denial: Denial,
-): boolean {
-  const isJoined = link?.text === '도' || (link?.role === 'joiner' && !link.text.startsWith('에'));
-  if (!isJoined) return !isParticle(link) && isGarnish(earlier.text) && isGarnish(food.text);
-  return denial === 'whole' || (isIngredient(earlier.text) && isIngredient(food.text));
-}
-
-/** The foods that the denial at `index` is about, which in Korean stand before it. */
-function deniedFoods(tokens: readonly Token[], index: number, denial: Denial): Token[] {
-  const followsItsVerb = tokens[index]?.role === 'wish' || tokens[index]?.role === 'notAfterVerb';
-  let i = index;
-  while (tokens[i - 1]?.role === (followsItsVerb ? 'eat' : 'aside')) i--;
-  i = wordBefore(tokens, i);
-  const denied: Token[] = [];
-  let food: Token | undefined = tokens[i];
-  while (food && mayBeFood(food)) {
-    denied.push(food);
-    const link =
-      isParticle(tokens[i - 1]) || tokens[i - 1]?.role === 'comma' ? tokens[--i] : undefined;
-    const earlier = tokens[--i];
-    food = earlier && sharesDenial(earlier, link, food, denial) ? earlier : undefined;
-  }
-  return denied;
 }
 
 /** "친구는 짜장면, 나는 짬뽕": what follows another person, in a text that also says "I". */

@@ -1,10 +1,10 @@
 import { lexicon } from './lexicon';
-import { isMark, isParticle, isVerb, textOf, type KnownName, type Token } from './token';
+import { isMark, isNoun, isParticle, isVerb, textOf, type KnownName, type Token } from './token';
 
 const MOST_TOKENS_IN_A_NAME = 6;
 
-function isGrammar(token: Token): boolean {
-  return isParticle(token) || isMark(token) || token.role === 'ending';
+function isSuffix(token: Token): boolean {
+  return isParticle(token) || token.role === 'ending';
 }
 
 /** How many tokens from `start` spell the longest listed food. 약 + 과 is only "medicine and". */
@@ -14,7 +14,7 @@ function listedLength(tokens: readonly Token[], start: number): number {
   for (let i = start + 1; i < tokens.length; i++) {
     phrase += tokens[i].text;
     const roles = lexicon().get(phrase);
-    if (!roles || isGrammar(tokens[i]) || isVerb(tokens[i])) break;
+    if (!roles || isSuffix(tokens[i]) || isVerb(tokens[i])) break;
     if (roles.includes('food')) length = i - start + 1;
   }
   return length;
@@ -25,16 +25,21 @@ function ownLength(tokens: readonly Token[], start: number, knownName: KnownName
   const end = Math.min(tokens.length, start + MOST_TOKENS_IN_A_NAME);
   let length = 0;
   let phrase = '';
+  let isOneWord = true;
   for (let i = start; i < end && tokens[i].text !== ',' && tokens[i].text !== '\n'; i++) {
-    phrase += tokens[i].text;
-    if (knownName(phrase) !== undefined) length = i - start + 1;
+    const token = tokens[i];
+    phrase += token.text;
+    isOneWord &&= i === start || token.isAttached;
+    const couldEndName = isNoun(token) || (isOneWord && !tokens[i + 1]?.isAttached);
+    if (couldEndName && knownName(phrase) !== undefined) length = i - start + 1;
   }
   return length;
 }
 
 function nameLength(tokens: readonly Token[], start: number, knownName: KnownName): number {
   const first = tokens[start];
-  if (isGrammar(first) || first.role === 'counter' || first.role === 'otherCounter') return 0;
+  const isCounter = first.role === 'counter' || first.role === 'otherCounter';
+  if (isCounter || isSuffix(first) || isMark(first)) return 0;
   const length = Math.max(listedLength(tokens, start), ownLength(tokens, start, knownName));
   // A shop that once stood for a whole meal is still only a shop before a food.
   return length === 1 && first.role === 'brand' ? 0 : length;

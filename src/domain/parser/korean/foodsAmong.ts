@@ -30,7 +30,8 @@ function standsLikeFood(tokens: readonly Token[], index: number, isBareList: boo
   }
   if (after?.text === '을' || after?.text === '를') return nextVerb(tokens, index)?.role === 'eat';
   if (next?.role === 'eat' || (before?.role === 'time' && after?.role === 'time')) return true;
-  return isEdge(next) && !isRemark(tokens, index);
+  const isListedWithFood = after?.role === 'comma' && mayBeFood(tokens[index + 2]);
+  return isListedWithFood || (isEdge(next) && !isRemark(tokens, index));
 }
 
 function hasOnlySpaces(tokens: readonly Token[]): boolean {

@@ -27,8 +27,8 @@ export function guessRole(word: string): Role {
     if (isFoodEnding(ending)) return 'food';
     if (verbEndings().has(ending)) return 'verb';
   }
-  // Words for how something was done repeat themselves: 벌컥벌컥, 허겁지겁.
-  if (word.length === 4 && word[1] === word[3] && hasBatchim(word)) return 'adverb';
+  // Words for how something was done repeat themselves: 톡톡, 허겁지겁.
+  if (/^(.)\1$|^.(.).\2$/.test(word) && hasBatchim(word)) return 'adverb';
   if (isGivenName(word)) return 'person';
   if (looksConjugated(word)) return 'verb';
   return word.length === 1 ? 'noun' : 'unknown';

@@ -6,7 +6,7 @@ import { NICKNAMES, SPELLINGS } from './words/spellings';
 import * as worldDishes from './words/worldDishes';
 import { groupsOf, wordSet } from './wordSets';
 
-const LONGEST_LISTED_NAME = 10;
+export const LONGEST_LISTED_WORD = 10;
 
 const foods = wordSet(
   ...Object.values(ingredients),
@@ -17,7 +17,14 @@ const foods = wordSet(
 const drinks = wordSet(DRINKS);
 const generics = wordSet(ingredients.GENERIC);
 const spellings = once(() => keptByOther(SPELLINGS));
-const otherSpelling = once(() => new RegExp([...spellings().keys()].join('|'), 'g'));
+const otherSpelling = once(() => {
+  const others = [...spellings().keys()];
+  // Checking the first syllable alone spares trying every spelling at every place.
+  return new RegExp(
+    `(?=[${others.map((other) => other[0]).join('')}])(?:${others.join('|')})`,
+    'g',
+  );
+});
 
 export const nicknames = once(() => keptByOther(NICKNAMES));
 
@@ -32,14 +39,16 @@ export function respell(text: string): string {
 
 /** One spelling a food. A listed name is closed up; any other keeps the spaces it was typed with. */
 export function tidyKoreanName(name: string): string {
-  if (foods().has(name) && !nicknames().has(name)) return name;
-  const closedUp = respell(name.replaceAll(' ', ''));
-  return nicknames().get(closedUp) ?? (foods().has(closedUp) ? closedUp : respell(name));
+  const spelt = foods().has(name) ? name : respell(name);
+  const closedUp = spelt.replaceAll(' ', '');
+  if (closedUp === spelt) return nicknames().get(spelt) ?? spelt;
+  const tidy = tidyKoreanName(closedUp);
+  return tidy !== closedUp || foods().has(tidy) ? tidy : spelt;
 }
 
 /** The longest listed food that a name ends in, which in Korean says what kind of food it is. */
 export function listedEndingOf(name: string): string | undefined {
-  for (let start = Math.max(0, name.length - LONGEST_LISTED_NAME); start < name.length; start++) {
+  for (let start = Math.max(0, name.length - LONGEST_LISTED_WORD); start < name.length; start++) {
     if (foods().has(name.slice(start))) return name.slice(start);
   }
   return undefined;

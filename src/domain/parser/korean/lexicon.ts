@@ -37,6 +37,7 @@ function wordsByRole(): [Role, string[]][] {
     ['quality', wordsOf(QUALITIES)],
     ['brand', wordsOf(nonFoods.BRANDS)],
     ['comma', wordsOf(grammar.CONJUNCTIONS)],
+    ['no', wordsOf(grammar.NO)],
     ['not', wordsOf(grammar.NOT)],
     ['notAfterVerb', wordsOf(grammar.NOT_AFTER_VERB)],
     ['without', wordsOf(grammar.WITHOUT)],

@@ -3,7 +3,7 @@ import { parseMeal } from '../parseMeal';
 import { listedKoreanFoods } from './koreanNames';
 import { lexicon } from './lexicon';
 
-const SEEDED = { seed: 3, numRuns: Number(process.env.RUNS ?? 500) };
+const SEEDED = { seed: 3, numRuns: 500 };
 
 const foodsIn = (text) => parseMeal(text).map((food) => food.name);
 const oneOf = (words) => fc.nat(words.length - 1).map((index) => words[index]);

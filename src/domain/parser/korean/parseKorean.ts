@@ -14,7 +14,7 @@ function piecesOf({ role, text }: Token, knownName: KnownName): KoreanPiece[] {
   const own = knownName(text);
   if (own !== undefined) return [{ kind: 'food', name: own }];
   const names = combinations().get(text) ?? [tidyKoreanName(text)];
-  return names.map((name) => ({ kind: 'food', name: knownName(name) ?? name }));
+  return names.map((name) => ({ kind: 'food', name }));
 }
 
 /** The Korean foods of an NFC text, and its runs of Latin text and emoji, in order. */

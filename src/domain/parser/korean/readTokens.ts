@@ -6,7 +6,7 @@ const LETTER = 'a-zà-öø-ɏḀ-ỿ';
 const UNIT = `(?:kcal|cal|kg|mg|ml|cc|oz|ea|pcs?|cm|km|tbsp|tsp|am|pm|[glpt])(?![${LETTER}])|%`;
 const NUMBER = String.raw`\d{1,9}(?:[.,/:~-]\d{1,9}){0,3}`;
 const LATIN_WORD = `\\d?[${LETTER}][${LETTER}\\d'’]*`;
-const ENGLISH_NO = '(?:no|without|w/o|노) +(?=[가-힣])';
+const ENGLISH_NO = '(?:no|without|w/o) +(?=[가-힣])';
 
 /** In order of precedence. Whatever matches none, such as ㅋㅋ and quotes, is passed over. */
 const RUNS: [Role | 'hangul', string][] = [
@@ -16,7 +16,7 @@ const RUNS: [Role | 'hangul', string][] = [
   ['comma', String.raw`[,、，+&/·ㆍ•|;→]|w/|->`],
   ['amount', `${NUMBER} ?(?:${UNIT})|[x×*] ?${NUMBER}`],
   ['number', `${NUMBER}(?![${LETTER}]{2})|[½⅓¼]`],
-  ['without', `x(?![${LETTER}])|[×❌]`],
+  ['without', `x(?![${LETTER}])|[×❌]|ㄴㄴ`],
   ['latin', `${LATIN_WORD}(?:[ &-](?!${ENGLISH_NO}|x\\b)${LATIN_WORD})*`],
   ['aside', String.raw`[(\[{<:：=–—-]`],
   ['stop', String.raw`[\n\r.!?…~)\]}>]`],
@@ -41,8 +41,8 @@ export function readTokens(text: string): Token[] {
     end = match.index + match[0].length;
     const role = roleOf(match);
     if (role === 'hangul') {
-      const isLast = !/^ ?[가-힣a-z]/.test(text.slice(end, end + 2));
-      tokens.push(...splitWord(match[0], tokens.at(-1) ?? START, isAttached, isLast));
+      const previous = tokens[tokens.length - 1] ?? START;
+      tokens.push(...splitWord(match[0], previous, isAttached, text.slice(end, end + 2)));
     } else {
       tokens.push({ text: match[0], role, isAttached });
     }

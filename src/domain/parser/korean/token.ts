@@ -43,6 +43,16 @@ function hasRole(...roles: Role[]): (token: Token | undefined) => boolean {
 }
 
 export const mayBeFood = hasRole('food', 'unknown', 'brand', 'latin');
+export const isNoun = hasRole(
+  'food',
+  'unknown',
+  'brand',
+  'latin',
+  'quality',
+  'person',
+  'time',
+  'noun',
+);
 export const isParticle = hasRole('joiner', 'particle');
 export const isAmount = hasRole('number', 'counter', 'amount');
 export const isVerb = hasRole('eat', 'verb', 'without', 'skipped', 'wish', 'notAfterVerb');

@@ -37,28 +37,40 @@ export const OTHER_COUNTERS = `
 export const AMOUNTS = `
 하나 둘 셋 넷 조금 쪼금 쪼끔 약간 살짝 소량 절반 반반 듬뿍 잔뜩 가득 왕창 한가득 곱빼기 곱배기 정도
 가량 대자 중자 소자 라지 레귤러 미디엄 스몰 톨 그란데 벤티 사이즈 세트 셋트 단품 추가 리필 조각 한입
-작은공기 큰공기 큰컵 작은컵 소컵 대용량 더블 하프 한상
+작은공기 큰공기 큰컵 작은컵 소컵 대용량 더블 하프 한상 일인분 이인분 삼인분
 `;
 
 /** The food before these was left out of something that was eaten. */
-export const WITHOUT = `빼 뺀 뺐 뺌 없 없이 대신 대신에 말고 제외 제외하 제외한 아니 아닌 건져내 골라내`;
+export const WITHOUT = `
+빼 뺀 뺐 뺌 없 없이 대신 대신에 말고 제외 제외하 제외한 아니 아닌 건져내 골라내 빼달 빼주 빼줘 빼먹
+빼놓 빼버리 빼버렸 빠진 무첨가
+`;
 
 /** The food before these was not eaten at all. */
 export const SKIPPED = `
 굶 거르 걸러 걸렀 거름 참고 참았 참음 참는 참아 참기 끊 패스 패스하 패스함 패스했 스킵 스킵하 스킵함
 스킵했 생략 생략하 생략함 생략했 포기 포기하 포기함 포기했 건너뛰 건너뜀 금지 품절 품절이 자제 피하
-피했 버렸 버림 버리 취소 취소하 거절 거절하 거절함 거절했 구경만 손도 입도 입에도
+피했 버렸 버림 버리 취소 취소하 거절 거절하 거절함 거절했 구경만 손도 입도 입에도 생각만 알레르기
+알러지
 `;
 
 /** The food before these was only wanted or planned. */
 export const WISHES = `
 싶 땡기 땡겨 땡겼 땡긴 땡김 당기 당겨 당겼 당긴 생각나 생각났 생각난 예정 계획 고민 고민하 고민했 뻔
 먹고프 먹고파 먹고픈 먹을까 마실까 시킬까 먹을래 마실래 먹어야 마셔야 먹으려 마시려 시키려 먹을려
-먹을라 먹을걸 마실걸 먹자 마시자 먹을거 먹을것 뻔하 뻔했 뻔함 먹을지 마실지 먹을거야
+먹을라 먹을걸 마실걸 먹자 마시자 먹을거 먹을것 뻔하 뻔했 뻔함 먹을지 마실지 먹을거야 먹기로 마시기로
+시키기로 거야 거임 거다 거예요 겁니다 건데
 `;
 
+/** Borrowed from English, and so before the food: 노양파. */
+export const NO = `노`;
+
 export const NOT = `안 못`;
-export const NOT_AFTER_VERB = `않 못하 못했 못함 못해 말아 말자 말았`;
+export const NOT_AFTER_VERB = `
+않 못하 못했 못함 못해 말아 말자 말았 말고 말기 말라
+`;
 
 /** With these, "did not eat" means "ate only some": 반밖에 못 먹음. */
-export const PARTLY = `밖에 다 많이 별로 거의 얼마 잘 제대로`;
+export const PARTLY = `
+밖에 다 많이 별로 거의 얼마 잘 제대로 더
+`;
