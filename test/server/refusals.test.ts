@@ -1,3 +1,7 @@
+import { connect } from 'node:net';
+import { text as readAll } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import { setTimeout as pause } from 'node:timers/promises';
 import { PHOTO_BYTE_LIMIT } from '@/domain/remote/endpoints';
 import { jpegOf } from './diaryToRead';
 import { payloadWith, serve } from './serve';
@@ -66,6 +70,24 @@ it.each([
   });
 
   expect(response.status).toBe(status);
+});
+
+it.each([
+  [413, {}],
+  [503, { MODEL_BASE_URL: '', MODEL_NAME: '' }],
+])('lets a slow phone finish its upload and then hear %i', async (status, variables) => {
+  const { server } = await serve(finds('Cafe'), variables);
+  const phone = connect(server.address().port, '127.0.0.1');
+  const half = Buffer.alloc(8_000_000);
+
+  await pipeline(async function* upload() {
+    yield `POST /photo HTTP/1.1\r\nHost: localhost\r\nContent-Length: ${2 * half.length}\r\n\r\n`;
+    yield half;
+    await pause(700);
+    yield half;
+  }, phone);
+
+  expect(await readAll(phone)).toContain(`HTTP/1.1 ${status}`);
 });
 
 describe('with no upstreams', () => {

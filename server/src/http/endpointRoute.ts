@@ -42,8 +42,9 @@ export function endpointRoute<Sent, Reply extends object>(
     }),
     validator('json', (body: unknown) => ({ sent: checkRequest(request, body) })),
     async (c) => {
-      const deadline = AbortSignal.timeout(upstreamTimeLimit);
-      const signal = AbortSignal.any([c.req.raw.signal, deadline]);
+      const deadline = new AbortController();
+      const timer = setTimeout(() => deadline.abort(), upstreamTimeLimit);
+      const signal = AbortSignal.any([c.req.raw.signal, deadline.signal]);
       const language = c.get('language') as Locale;
       try {
         const answer = await upstream(c.req.valid('json').sent, { language, signal });
@@ -51,10 +52,12 @@ export function endpointRoute<Sent, Reply extends object>(
       } catch (error) {
         // Nobody hears this answer, but the log must not count it against the upstream.
         if (c.req.raw.signal.aborted) throw new Failure(408, 'The caller left');
-        if (deadline.aborted) throw new Failure(504, 'The upstream took too long');
+        if (signal.aborted) throw new Failure(504, 'The upstream took too long');
         throw error instanceof Failure
           ? error
           : new Failure(502, 'The upstream gave no usable answer');
+      } finally {
+        clearTimeout(timer);
       }
     },
   );
