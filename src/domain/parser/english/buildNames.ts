@@ -8,7 +8,8 @@ export function buildNames(terms: readonly Term[]): Term[] {
   let run: Term[] = [];
   for (const term of terms) {
     if (KEPT_IN_A_NAME.has(term.role) || term.role === 'descriptor' || term.role === 'brand') {
-      run.push(term);
+      if (run.length === 0 && isNoSugar(built, term)) built.push(term);
+      else run.push(term);
     } else if (term.role === 'free' && isFood(run.at(-1))) {
       run.push({ role: 'qualifier', name: `${nameOf(run.splice(-1))}-free` });
     } else {
@@ -21,15 +22,27 @@ export function buildNames(terms: readonly Term[]): Term[] {
   return built;
 }
 
+/** Dictation runs on, and "coffee no sugar toast" is not about sugar toast. */
+function isNoSugar(built: readonly Term[], term: Term): boolean {
+  return term.name === 'sugar' && built.at(-1)?.role === 'without';
+}
+
 function addRun(built: Term[], run: readonly Term[], next?: Term): void {
   const before = built[built.length - 1]?.role;
   if ((before === 'comma' || before === 'bracket') && describeLastFood(built, run, next)) return;
+  // In "at Subway turkey sandwich" the place ends where the food begins.
+  const firstFood = before === 'at' ? run.findIndex((term) => term.role === 'food') : 0;
+  if (firstFood > 0) {
+    built.push({ role: 'venue', name: run[0].name });
+    addRun(built, run.slice(firstFood), next);
+    return;
+  }
   // In "not very good sushi" the "not" ends at "good".
   if (before === 'not' && run[0].role === 'descriptor') built.push(run[0]);
 
   if (run.length === 1 && run[0].role === 'food') built.push(run[0]);
   else if (!run.some(isFood)) built.push(standIn(run));
-  else for (const food of foodsOf(run, before === 'without')) built.push(food);
+  else for (const food of foodsOf(run)) built.push(food);
 }
 
 /** Folds a remark into the food before it: "latte (decaf)", "rice, brown", "milk (oat)". */

@@ -3,23 +3,20 @@ import { nameOf } from './nameOf';
 import { isOneName, splitRun } from './splitRun';
 import { isFood, KEPT_IN_A_NAME, type Term } from './term';
 
-/**
- * The foods in a run of name words that holds at least one. After a "no", doubtful pairs stay
- * apart, so that "no sugar toast" loses only the sugar.
- */
-export function foodsOf(run: readonly Term[], isAfterNo: boolean): Term[] {
+/** The foods in a run of name words that holds at least one. */
+export function foodsOf(run: readonly Term[]): Term[] {
   let end = run.length;
   while (!isFood(run[end - 1]) && !(run[end - 1].role === 'form' && isFood(run[end - 2]))) end--;
   const words = run.slice(0, end).filter((_, index) => isKept(run, index));
 
-  const isOne = words.length === 1 || (!isAfterNo && isOneName(words));
+  const isOne = words.length === 1 || isOneName(words);
   const foods = isOne
     ? [foodOf(words)]
     : splitRun(words)
         .filter((name) => name.some(isFood))
         .map(foodOf);
   // Food databases put the kind last: "tea peppermint".
-  const mayBeInverted = foods.length > 1 && !isAfterNo && !foods[foods.length - 1].isPlural;
+  const mayBeInverted = foods.length > 1 && !foods[foods.length - 1].isPlural;
   const inverted = mayBeInverted && listedFood([...foods.slice(1), foods[0]]);
   if (inverted) return [inverted];
   if (end < run.length) foods.push(describedAfter(foods.splice(-1)[0], run.slice(end)));

@@ -38,6 +38,8 @@ function isFillingAt(terms: readonly Term[], index: number): boolean {
   if (first.group === 'dish' || !dish.ending.after.includes(first.group)) return false;
   if (isPair(first, second)) return true;
 
+  // "Salsa and chicken tacos" has a condiment on the side.
+  if (first.group === 'flavour' && dish.group === 'dish') return false;
   // In "steak with broccoli and onion soup" the "and" belongs to the list.
   const before = terms[index - 1]?.role;
   return filledDishes().has(dish.name) && before !== 'with' && before !== 'comma';

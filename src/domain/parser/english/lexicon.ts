@@ -53,7 +53,12 @@ function addOtherWords(phrases: PhraseTree): void {
   for (const [role, lists] of Object.entries(ROLE_LISTS) as [Role, string[]][]) {
     for (const spellings of lists.flatMap(entriesOf)) {
       const name = spellings[0];
-      addSpellings(phrases, spellings, { role, name, alone: alone.get(name) });
+      addSpellings(phrases, spellings, {
+        role,
+        name,
+        alone: alone.get(name),
+        ending: role === 'form' ? endings().get(name) : undefined,
+      });
     }
   }
   // The lists cannot hold the signs that separate their own entries and words.

@@ -3,7 +3,6 @@ import { FOOD_LISTS } from './lists';
 import { parseEnglish } from './parseEnglish';
 import { entriesOf } from './wordList';
 import { FOOD_EMOJI } from './words/emoji';
-import { ENDINGS } from './words/endings';
 import { DISH_STYLES, FILLED_DISHES, FILLING_PAIRS } from './words/fillings';
 
 const entries = Object.values(FOOD_LISTS).flat().flatMap(entriesOf);
@@ -23,13 +22,7 @@ it('lists no food twice', () => {
 });
 
 it('builds longer names and emoji only from listed foods', () => {
-  const lists = [
-    ...ENDINGS.map((ending) => ending.words),
-    DISH_STYLES,
-    FILLED_DISHES,
-    FILLING_PAIRS,
-    FOOD_EMOJI,
-  ];
+  const lists = [DISH_STYLES, FILLED_DISHES, FILLING_PAIRS, FOOD_EMOJI];
   const names = lists.flatMap(entriesOf).flatMap(([name]) => name.split(' and '));
 
   expect(names.filter((name) => !isListedEnglishFood(name))).toEqual([]);

@@ -9,7 +9,7 @@ import { FOOD_EMOJI } from './words/emoji';
 import * as everyday from './words/everydayWords';
 import * as grammar from './words/grammar';
 import * as pantry from './words/pantry';
-import { FIRST_NAMES, PEOPLE, VENUES } from './words/peopleAndPlaces';
+import { FIRST_NAMES, OUTINGS, PEOPLE, VENUES } from './words/peopleAndPlaces';
 import * as plant from './words/plantFoods';
 import * as treats from './words/treats';
 import * as uneaten from './words/uneaten';
@@ -69,5 +69,5 @@ export const ROLE_LISTS: Record<Exclude<Role, 'food' | 'unknown'>, string[]> = {
   brand: [brands.BRANDS],
   venue: [VENUES],
   person: [PEOPLE, FIRST_NAMES],
-  ordinary: [uneaten.STILL_EATEN, ...Object.values(diary), ...Object.values(everyday)],
+  ordinary: [uneaten.STILL_EATEN, OUTINGS, ...Object.values(diary), ...Object.values(everyday)],
 };

@@ -43,31 +43,32 @@ export function endOfLeftOut(terms: readonly Term[], start: number): number {
   const coversToppings = terms[start - 1].name !== 'no';
 
   for (let index = last; ;) {
-    const linkAt = isOxfordComma(terms, index + 1) ? index + 2 : index + 1;
-    const link = terms[linkAt]?.role;
-    const next =
-      link === 'or' || terms[linkAt + 1]?.name === 'the'
-        ? skipSmallWords(terms, linkAt + 1)
-        : linkAt + 1;
-    if (!isFood(terms[next]) || (link !== 'or' && link !== 'and' && link !== 'comma'))
-      return last + 1;
-
+    const { link, next } = linkAfter(terms, index);
+    if (!isFood(terms[next])) return last + 1;
     const { group } = terms[next];
     const isAlsoLeftOut =
       link === 'and'
         ? group === terms[last].group || !STANDS_ALONE.has(group)
-        : coversToppings && TOPPINGS.has(group) && TOPPINGS.has(terms[last].group);
+        : (coversToppings || !link) && TOPPINGS.has(group) && TOPPINGS.has(terms[last].group);
     // An "or" takes in the whole list before it: "no onion, garlic or chili".
     if (link === 'or' || (index === last && isAlsoLeftOut)) last = next;
-    else if (link === 'and') return last + 1;
+    else if (link !== 'comma') return last + 1;
     index = next;
   }
 }
 
-function isOxfordComma(terms: readonly Term[], index: number): boolean {
-  const next = terms[index + 1]?.role;
-  return (
-    terms[index]?.role === 'comma' &&
-    (next === 'or' || (next === 'and' && terms[index - 2]?.role === 'comma'))
-  );
+/** What joins a food to the next one in a list, and where that one would stand. */
+function linkAfter(terms: readonly Term[], food: number): { link?: Role; next: number } {
+  const first = terms[food + 1]?.role;
+  const second = terms[food + 2]?.role;
+  if (first !== 'comma' && first !== 'and' && first !== 'or') return { next: food + 1 };
+
+  // ", and" closes a list of three or more. After a single food it starts a new item.
+  const closesList = second === 'or' || (second === 'and' && terms[food - 1].role === 'comma');
+  const at = first === 'comma' && closesList ? food + 2 : food + 1;
+  const link = terms[at].role;
+  return {
+    link,
+    next: link === 'or' || terms[at + 1]?.name === 'the' ? skipSmallWords(terms, at + 1) : at + 1,
+  };
 }

@@ -49,8 +49,10 @@ export function isUnlisted({ stem }: Word): boolean {
   return !vocabulary().has(stem) && PLAIN_WORD.test(stem) && !listedRole(stem);
 }
 
-function seeThroughTypo(word: Word): Word {
-  const meant = isUnlisted(word) && !roleOfInflection(word.stem) && nearWord(word.stem);
+function seeThroughTypo(word: Word, index: number, words: readonly Word[]): Word {
+  if (!isUnlisted(word) || roleOfInflection(word.stem)) return word;
+  const isHalfAWord = listedRole(word.stem + (words[index + 1]?.stem ?? '')) === 'food';
+  const meant = !isHalfAWord && nearWord(word.stem);
   return meant ? { typed: word.typed, stem: stemOf(meant), isMisspelt: true } : word;
 }
 

@@ -27,7 +27,7 @@ export function splitRun(run: readonly Term[]): Term[][] {
 
 /** Whether a whole run reads as one dish, though its words would stay apart in a longer list. */
 export function isOneName(run: readonly Term[]): boolean {
-  const foods = run.filter((term) => term.role === 'food');
+  const foods = run.filter((term) => term.role === 'food' || term.ending);
   const ending = foods.at(-1)?.ending;
   if (foods.length > (ending?.mostFoods ?? 2) || run.length > MOST_TERMS_IN_A_NAME) return false;
   return foods.slice(0, -1).every((food, index) => {

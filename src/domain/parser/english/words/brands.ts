@@ -36,5 +36,6 @@ country crock, smart balance, earth balance, organic valley, stonyfield, horizon
 breakstone's, ore-ida, hunt's, prego, classico, bush's, chef boyardee, kikkoman, frank's, french's,
 ken's, wish-bone, johnsonville, butterball, jennie-o, bumble bee, keebler, little debbie,
 entenmann's, hostess, snyder's, orville redenbacher's, maxwell house, international delight,
-swiss miss, dasani, aquafina, evian, poland spring, mott's, sun-maid, nature's path, cascadian farm
+swiss miss, dasani, aquafina, evian, poland spring, mott's, sun-maid, nature's path, cascadian farm,
+kodiak cakes
 `;

@@ -24,7 +24,7 @@ swedish, german, belgian, dutch, polish, russian, spanish, portuguese, american,
 brazilian, jamaican, asian, tuscan, sicilian, southwest = southwestern, california, tropical,
 sweet and sour, hot and sour, salt and vinegar, sour cream and onion, cookies and cream, cream of,
 three bean, four cheese, three cheese, meat lovers, deep dish, thin crust, cool ranch, new york,
-pan de, pan con
+pan de, pan con, steel cut, honey roasted
 `;
 
 /** A cuisine stays before a food, and alone it is the meal: "had Thai" gives thai food. */
@@ -43,6 +43,8 @@ export const MEANINGS_ALONE = {
   swiss: 'swiss cheese',
   'old-fashioned': 'old fashioned',
   probiotic: 'probiotic',
+  filet: 'filet',
+  rasher: 'bacon',
   skim: 'skim milk',
 };
 
@@ -50,7 +52,7 @@ export const MEANINGS_ALONE = {
 export const FORMS = `
 powder, paste, extract, puree, concentrate, mix, bake, bowl, ball, bite, flake, puff, ring, cluster,
 crumb, shell, skin, peel, zest, root, heart, shoot, melt, fry, crunch, finger, straw, twist, cone,
-dough, batter, crust, base, isolate, husk, drink
+dough, batter, crust, base, isolate, husk, drink, club, skillet, popper, curl, wheel
 `;
 
 /** How a food was cooked, cut or sold. These go, so that the food keeps one name. */
@@ -79,7 +81,7 @@ blend, no-bake, no-cook, no-knead, zero calorie, no calorie, no salt added, calo
 canned in water, in brine, pan-roasted, pan-grilled, fire-roasted, wood-fired, flame-grilled,
 slow-roasted, twice-baked, sous vide, cold-pressed, air-popped, stone-ground, old-fashioned,
 quick-cook, pasture-raised, antibiotic-free, guilt-free, meal prep, mealprep, rotisserie, deli,
-extra lean, extra firm, extra sharp, part-skim
+extra lean, extra firm, extra sharp, part-skim, rasher, zero carb, protein-packed
 `;
 
 /** What the eater thought of it. These go too. */

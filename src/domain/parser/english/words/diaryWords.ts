@@ -11,7 +11,7 @@ may, june, july, august, september, october, november, december, jan, feb, mar, 
 sep, sept, oct, nov, dec, st, rd, th, spring, summer, autumn, fall, winter, christmas, xmas,
 thanksgiving, easter, halloween, ramadan, iftar, suhoor, diwali, eid, birthday, bday, anniversary,
 wedding, holiday, date night, on a date, first date, dinner date, lunch date, out of date, ish,
-desert, from chipotle
+desert
 `;
 
 export const BODY_AND_SYMPTOMS = `

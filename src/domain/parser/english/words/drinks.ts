@@ -40,10 +40,11 @@ diet coke, coke zero, pepsi, diet pepsi, pepsi max, pepsi zero, sprite, sprite z
 fanta, dr pepper = dr. pepper, mountain dew = mtn dew, root beer, ginger ale, ginger beer, irn-bru,
 lucozade, ribena, vimto, orangina, sunkist, fresca, snapple, capri sun, kool-aid, crystal light, v8,
 la croix, perrier, pellegrino, san pellegrino, topo chico, spindrift, olipop, poppi, zevia,
-jarritos, energy drink, sports drink, red bull, monster = monster energy, celsius, gatorade,
-gatorade zero, powerade, pedialyte, liquid iv, pocari sweat, pre-workout, slushie = slushy, slurpee,
-agua fresca, mocktail, shirley temple, sikhye, kvass, aloe vera, cherry coke, orange soda,
-sugarcane juice, nimbu pani, green drink, protein drink, cold drink, pink drink, electrolyte drink
+jarritos, energy drink, sports drink, red bull, monster = monster energy = monster energy drink,
+celsius, gatorade, gatorade zero, powerade, pedialyte, liquid iv, pocari sweat, pre-workout,
+slushie = slushy, slurpee, agua fresca, mocktail, shirley temple, sikhye, kvass, aloe vera,
+cherry coke, orange soda, sugarcane juice, nimbu pani, green drink, protein drink, cold drink,
+pink drink, electrolyte drink
 `;
 
 export const ALCOHOL = `

@@ -122,6 +122,12 @@ export const ENDINGS: (Ending & { words: string })[] = [
     aloneAfter: ['flavour'],
     mostFoods: 3,
   },
+  {
+    words: 'bowl, bake, melt, club, skillet',
+    after: [],
+    aloneAfter: [...INGREDIENTS, 'dish'],
+    mostFoods: 4,
+  },
   { words: 'rice, milk', after: [], aloneAfter: ['flavour', 'nut'], mostFoods: 3 },
   { words: 'sausage, steak, hot dog', after: [], aloneAfter: ['protein', 'flavour'], mostFoods: 2 },
   { words: 'cheese', after: ['cheese'], aloneAfter: [], mostFoods: 3 },

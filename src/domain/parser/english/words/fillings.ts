@@ -18,14 +18,15 @@ spinach and chickpea, pepperoni and mushroom, pepperoni and sausage, garlic and 
 oil and vinegar, fruit and nut, fruit and yogurt, oats and honey, oats and raisin,
 apple and cinnamon, apple and blackberry, strawberry and banana, peanut butter and banana,
 peanut butter and honey, peanut butter and jam, lemon and ginger, honey and lemon,
-honey and mustard, date and walnut, beet and goat cheese, maple and brown sugar
+honey and mustard, date and walnut, beet and goat cheese, maple and brown sugar,
+black bean and corn
 `;
 
 /** Dishes that are named after any two fillings: "squash and sage ravioli". */
 export const FILLED_DISHES = `
 sandwich, wrap, sub, panini, toastie, quesadilla, burrito, pizza, calzone, omelette, frittata,
 quiche, scramble, ravioli, tortellini, risotto, lasagna, soup, stew, casserole, stir fry, dumpling,
-pasty, pie, tart, crumble, muffin, scone, smoothie
+pasty, pie, tart, crumble, muffin, scone, smoothie, taco, enchilada, wonton, empanada, skewer
 `;
 
 /** Dishes that can also come first, as a way to cook the next food: "curry chicken". */

@@ -51,7 +51,8 @@ cacao nib, carob, pumpkin spice, lemon pepper, msg, furikake, tajin, gochugaru, 
 nutritional yeast, baking powder, baking soda, gelatin, pandan, ube, chipotle, white pepper,
 garlic powder, onion powder, mustard seed, fennel seed, juniper, sorrel, chervil, shiso,
 ras el hanout, berbere, herbes de provence, chaat masala, ajwain, amchur, haldi, rose water,
-liquid smoke, xanthan gum, pectin, agar, cream of tartar, ginseng
+liquid smoke, xanthan gum, pectin, agar, cream of tartar, ginseng, old bay,
+everything bagel seasoning = everything but the bagel seasoning, taco seasoning
 `;
 
 export const CONDIMENTS = `

@@ -40,3 +40,9 @@ cafeteria, festival, machine, maker, cooker, grinder, allergy, intolerance, sush
 juice bar, coffee bar, cocktail bar, tapas bar, noodle bar, hotel bar, sports bar, coffee table,
 food court, spot, break, intolerant, sensitivity, sweats, coma, cookbook
 `;
+
+/** Places that are a food in any other position. */
+export const OUTINGS = `
+at chipotle, from chipotle, went to chipotle, at cava, from cava, at the bar, in the bar,
+to the bar, to a bar
+`;

@@ -14,12 +14,13 @@ export const SOUPS_AND_SALADS = `
 soup, chicken soup, noodle soup, chicken noodle soup, tomato soup, vegetable soup, lentil soup,
 french onion soup, matzo ball soup, wedding soup, minestrone = minestrone soup, gazpacho, borscht,
 bouillabaisse, consomme, mulligatawny, scotch broth, cullen skink, chowder, clam chowder, bisque,
-stew, beef stew, goulash, gumbo, salad, green salad, garden salad, house salad, chef salad,
-caesar salad, greek salad, cobb salad, waldorf salad, nicoise salad = salade nicoise, wedge salad,
-potato salad, pasta salad, egg salad, tuna salad, chicken salad, fruit salad, taco salad,
-three bean salad, coleslaw, slaw, panzanella, buddha bowl, grain bowl, power bowl, breakfast bowl,
-acai bowl, smoothie bowl, rice bowl, protein bowl, caprese salad = caprese, tortilla soup,
-veggie bowl
+stew, beef stew, goulash, gumbo, salad = side salad = salad bar, green salad, garden salad,
+house salad, chef salad, caesar salad, greek salad, cobb salad, waldorf salad,
+nicoise salad = salade nicoise, wedge salad, potato salad, pasta salad, egg salad, tuna salad,
+chicken salad, fruit salad, taco salad, three bean salad, coleslaw, slaw, panzanella, buddha bowl,
+grain bowl, power bowl, breakfast bowl, acai bowl, smoothie bowl, rice bowl, protein bowl,
+caprese salad = caprese, tortilla soup, veggie bowl, macaroni salad = mac salad, sprout salad,
+bean salad
 `;
 
 export const AMERICAN = `
