@@ -2,7 +2,7 @@ import { once } from '../once';
 import { fits } from './splitRun';
 import type { Term } from './term';
 import { wordSetOf } from './wordList';
-import { FILLED_DISHES, FILLING_PAIRS } from './words/fillings';
+import { FILLED_DISHES, FILLING_PAIRS } from './words/compounds';
 
 const pairs = once(() => wordSetOf(FILLING_PAIRS));
 const filledDishes = once(() => wordSetOf(FILLED_DISHES));

@@ -3,7 +3,7 @@ import { FOOD_LISTS } from './lists';
 import { parseEnglish } from './parseEnglish';
 import { entriesOf } from './wordList';
 import { FOOD_EMOJI } from './words/emoji';
-import { DISH_STYLES, FILLED_DISHES, FILLING_PAIRS } from './words/fillings';
+import { DISH_STYLES, FILLED_DISHES, FILLING_PAIRS } from './words/compounds';
 
 const entries = Object.values(FOOD_LISTS).flat().flatMap(entriesOf);
 

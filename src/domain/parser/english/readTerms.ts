@@ -41,7 +41,7 @@ export function matchAt(words: readonly Word[], start: number): Match {
   const second = words[start + 1]?.stem ?? '';
   const joined =
     first.length > 2 && second.length > 2 ? termOfWord(phrases, first + second) : undefined;
-  if (joined?.role === 'food') return { term: joined, end: start + 2 };
+  if (joined?.role === 'food' || joined?.role === 'brand') return { term: joined, end: start + 2 };
   return match ?? { term: guessTerm(words[start]), end: start + 1 };
 }
 

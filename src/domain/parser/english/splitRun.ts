@@ -1,9 +1,10 @@
 import { once } from '../once';
 import { isFood, type Ending, type Term } from './term';
 import { wordSetOf } from './wordList';
-import { DISH_STYLES } from './words/fillings';
+import { DISH_STYLES, FLAVOURING_DRINKS } from './words/compounds';
 
 const styles = once(() => wordSetOf(DISH_STYLES));
+const flavouringDrinks = once(() => wordSetOf(FLAVOURING_DRINKS));
 
 // A longer run is a list of strange words, and splitting it keeps the time in line with the text.
 const MOST_TERMS_IN_A_NAME = 8;
@@ -37,7 +38,8 @@ export function isOneName(run: readonly Term[]): boolean {
   });
 }
 
-export function fits({ group }: Term, ending: Ending | undefined): boolean {
+export function fits(food: Term, ending: Ending | undefined): boolean {
+  const group = flavouringDrinks().has(food.name) ? 'flavour' : food.group;
   if (!group || !ending) return false;
   return ending.after.includes(group) || ending.aloneAfter.includes(group);
 }

@@ -9,8 +9,8 @@ bacon bit, lardon, pancetta, guanciale, prosciutto, jamon, speck, salami, pepper
 mortadella, bologna, capicola, soppressata, nduja, sausage, breakfast sausage, summer sausage,
 chipolata, bratwurst = brat, kielbasa, andouille, frankfurter, wiener, merguez, saveloy, liverwurst,
 black pudding, haggis, spam, scrapple, pate, terrine, foie gras, lamb, ground lamb, lamb chop,
-roast lamb, mutton, goat, venison, bison, elk, boar, rabbit, kangaroo, chicken, chicken breast,
-chicken thigh, chicken wing, chicken leg, chicken drumstick,
+roast lamb, mutton, goat, venison, bison, elk, boar, rabbit, kangaroo, chicken = chicken meat,
+chicken breast, chicken thigh, chicken wing, chicken leg, chicken drumstick,
 chicken tender = chicken tenders = tenders, chicken strip, chicken nugget, roast chicken,
 rotisserie chicken, fried chicken, ground chicken, turkey, ground turkey, turkey breast,
 roast turkey, duck, goose, quail, pheasant, poultry, liver, kidney, tripe, tongue, gizzard, offal,
@@ -46,11 +46,12 @@ cheese, cheddar = cheddar cheese, mozzarella = mozzarella cheese, feta = feta ch
 parmesan = parmesan cheese = parmigiano reggiano, brie = brie cheese, gouda = gouda cheese,
 ricotta = ricotta cheese, provolone = provolone cheese, halloumi = halloumi cheese, camembert, edam,
 gruyere, emmental, swiss cheese, american cheese, blue cheese = bleu cheese, stilton, gorgonzola,
-roquefort, goat cheese, chevre, cream cheese, cottage cheese, string cheese, cheese stick, cheese curd,
-mascarpone, burrata, bocconcini, pecorino, romano, asiago, grana padano, manchego, comte, havarti,
-muenster, colby, colby jack, monterey jack, pepper jack, jack cheese, fontina, taleggio, jarlsberg,
-red leicester, wensleydale, paneer, queso, queso fresco, cotija, quark, labneh, soft cheese,
-nacho cheese, babybel, boursin, laughing cow, velveeta, dairylea
+roquefort, goat cheese, chevre, cream cheese, cottage cheese, string cheese,
+cheese stick = mozzarella cheese stick, cheese curd, mascarpone, burrata, bocconcini, pecorino,
+romano, asiago, grana padano, manchego, comte, havarti, muenster, colby, colby jack, monterey jack,
+pepper jack, jack cheese, fontina, taleggio, jarlsberg, red leicester, wensleydale, paneer, queso,
+queso fresco, cotija, quark, labneh, soft cheese, nacho cheese, babybel, boursin, laughing cow,
+velveeta, dairylea
 `;
 
 export const DAIRY = `

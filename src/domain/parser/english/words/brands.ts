@@ -3,18 +3,25 @@
  * A brand that is one product, such as Oreo or Sprite, is listed as a food instead.
  */
 export const BRANDS = `
-mcdonald's = mc donald's = mcd = maccas = maccies, burger king, wendy's, kfc, popeyes, chick-fil-a,
-taco bell, del taco, qdoba, subway, jimmy john's, jersey mike's, panera = panera bread, arby's,
-five guys, in-n-out, shake shack, whataburger, jack in the box, carl's jr, culver's, dairy queen,
-panda express, wingstop, buffalo wild wings, raising cane's, pizza hut, domino's, papa john's,
-little caesars, pizza express, olive garden, applebee's, denny's, ihop, cheesecake factory,
-sweetgreen, nando's, wagamama, greggs, pret = pret a manger, itsu, jollibee, starbucks,
-dunkin = dunkin donuts, tim hortons, costa, peet's, krispy kreme, cinnabon, jamba, baskin robbins,
-ben & jerry's, häagen-dazs, halo top, breyers, talenti, chobani, fage, yoplait, oikos, activia,
-siggi's, danone = dannon, muller, fairlife, oatly, alpro, tropicana, minute maid, cadbury,
-hershey's, lindt, ghirardelli, godiva, milka, nature valley, premier protein, lean cuisine,
-healthy choice, stouffer's, hot pocket, digiorno, eggo, lay's, walkers, kashi, smart ones, atkins,
-weight watchers, marie callender's, skinny cow, rice-a-roni
+mcdonald's = mc donald's = mcd = maccas = maccies, burger king, wendy's,
+kfc = kentucky fried chicken, popeyes, chick-fil-a, taco bell, del taco, qdoba, subway,
+jimmy john's, jersey mike's, panera = panera bread, arby's, five guys, in-n-out, shake shack,
+whataburger, jack in the box, carl's jr, culver's, dairy queen, panda express, wingstop,
+buffalo wild wings, raising cane's, pizza hut, domino's, papa john's, little caesars, pizza express,
+olive garden, applebee's, denny's, ihop, cheesecake factory, sweetgreen, nando's, wagamama, greggs,
+pret = pret a manger, itsu, jollibee, starbucks, dunkin = dunkin donuts, tim hortons, costa, peet's,
+krispy kreme, cinnabon, jamba, baskin robbins, ben & jerry's, häagen-dazs, halo top, breyers,
+talenti, chobani, fage, yoplait, oikos, activia, siggi's, danone = dannon, muller, fairlife, oatly,
+alpro, tropicana, minute maid, cadbury, hershey's, lindt, ghirardelli, godiva, milka, nature valley,
+premier protein, lean cuisine, healthy choice, stouffer's, hot pocket, digiorno, eggo, lay's,
+walkers, kashi, smart ones, atkins, weight watchers, marie callender's, skinny cow, rice-a-roni,
+steak 'n shake, a&w, white castle, hardee's, sonic, checkers, zaxby's, bojangles, church's chicken,
+el pollo loco, boston market, long john silver's, red lobster, red robin, outback, texas roadhouse,
+longhorn, cracker barrel, waffle house, golden corral, tgi friday's, ruby tuesday, pf chang's,
+noodles and company, firehouse subs, quiznos, potbelly, moe's, baja fresh, smoothie king,
+tropical smoothie cafe, auntie anne's, einstein bros, au bon pain, caribou, dutch bros, caffe nero,
+california pizza kitchen, papa murphy's, sbarro, cold stone, pinkberry, yo sushi, zizzi,
+wetherspoons, toby carvery, hungry jack's, guzman y gomez, clif
 `;
 
 /** Shops, and makers of too many things to stand for a food. They always go. */

@@ -52,7 +52,7 @@ export const MEANINGS_ALONE = {
 export const FORMS = `
 powder, paste, extract, puree, concentrate, mix, bake, bowl, ball, bite, flake, puff, ring, cluster,
 crumb, shell, skin, peel, zest, root, heart, shoot, melt, fry, crunch, finger, straw, twist, cone,
-dough, batter, crust, base, isolate, husk, drink, club, skillet, popper, curl, wheel
+dough, batter, crust, base, isolate, husk, drink, club, skillet, popper, curl, wheel, stick
 `;
 
 /** How a food was cooked, cut or sold. These go, so that the food keeps one name. */
@@ -81,7 +81,8 @@ blend, no-bake, no-cook, no-knead, zero calorie, no calorie, no salt added, calo
 canned in water, in brine, pan-roasted, pan-grilled, fire-roasted, wood-fired, flame-grilled,
 slow-roasted, twice-baked, sous vide, cold-pressed, air-popped, stone-ground, old-fashioned,
 quick-cook, pasture-raised, antibiotic-free, guilt-free, meal prep, mealprep, rotisserie, deli,
-extra lean, extra firm, extra sharp, part-skim, rasher, zero carb, protein-packed
+extra lean, extra firm, extra sharp, part-skim, rasher, zero carb, protein-packed, triple zero,
+double zero, zero percent, zero fat
 `;
 
 /** What the eater thought of it. These go too. */

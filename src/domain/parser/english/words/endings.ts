@@ -62,14 +62,14 @@ export const ENDINGS: (Ending & { words: string })[] = [
   {
     words: `sauce, dressing, vinaigrette, seasoning, marinade, glaze, dip, spread, topping, filling,
       gravy, broth, stock, oil, vinegar, flour, starch, seed, frosting, icing, creamer, patty,
-      nugget, cutlet, crisps`,
+      nugget, cutlet, crisps, meat sauce, cream sauce, cheese sauce`,
     after: ['flavour', 'nut'],
     aloneAfter: [...INGREDIENTS, 'dish', 'sweet'],
     mostFoods: 4,
   },
   {
     words:
-      'chop, breast, thigh, wing, drumstick, rib, loin, tenderloin, shank, liver, mince, jerky, meat',
+      'chop, breast, thigh, wing, drumstick, rib, loin, tenderloin, shank, liver, mince, jerky, meat, roe',
     after: ['protein'],
     aloneAfter: ['flavour'],
     mostFoods: 3,
@@ -116,8 +116,13 @@ export const ENDINGS: (Ending & { words: string })[] = [
   },
   {
     words: `chicken, chicken breast, chicken thigh, chicken wing, beef, pork, pork chop, lamb, ham,
-      bacon, turkey, duck, salmon, cod, tilapia, fish, shrimp, prawn, tofu, paneer, potato, fries,
-      almond, peanut, cashew, aioli, mayonnaise, ranch, ranch dressing, bbq sauce`,
+      bacon, turkey, duck, salmon, cod, tilapia, fish, shrimp, prawn, tofu, paneer`,
+    after: [],
+    aloneAfter: ['flavour', 'nut'],
+    mostFoods: 3,
+  },
+  {
+    words: `potato, fries, almond, peanut, cashew, aioli, mayonnaise, ranch, ranch dressing, bbq sauce`,
     after: [],
     aloneAfter: ['flavour'],
     mostFoods: 3,

@@ -6,14 +6,15 @@ kale, chard, swiss chard, arugula, rocket, watercress, cress, endive, chicory, r
 cavolo nero, cabbage, red cabbage, napa cabbage, savoy cabbage, bok choy, pak choy, choy sum,
 gai lan, broccoli, broccolini, broccoli rabe, tenderstem broccoli, cauliflower, cauliflower rice,
 romanesco, brussels sprout = brussel sprout, sprout, bean sprout, alfalfa = alfalfa sprout,
-kohlrabi, carrot, parsnip, turnip, swede, rutabaga, beet, beetroot, radish, daikon = daikon radish,
-celeriac, celery, fennel, asparagus, artichoke, jerusalem artichoke, heart of palm, bamboo, leek,
-onion, red onion, white onion, green onion, spring onion, scallion, shallot, potato = spud,
-sweet potato, new potato, russet potato, baked potato, jacket potato, mashed potato, roast potato,
-fingerling potato, potato wedge, yam, taro, cassava, yuca, jicama, lotus root, burdock,
-water chestnut, plantain, pumpkin, squash, butternut squash, butternut, acorn squash,
-spaghetti squash, summer squash, kabocha = kabocha squash, zucchini, courgette, marrow, eggplant,
-aubergine, brinjal, cucumber, tomato, cherry tomato, grape tomato, plum tomato, roma tomato,
+kohlrabi, carrot = carrot stick, parsnip, turnip, swede, rutabaga, beet, beetroot, radish,
+daikon = daikon radish, celeriac, celery = celery stick, fennel, asparagus, artichoke,
+jerusalem artichoke, heart of palm, bamboo, leek, onion, red onion, white onion, green onion,
+spring onion, scallion, shallot, potato = spud, sweet potato, new potato, russet potato,
+baked potato, jacket potato, mashed potato, roast potato, fingerling potato, potato wedge, yam,
+taro, cassava, yuca, jicama, lotus root, burdock, water chestnut, plantain, pumpkin, squash,
+butternut squash, butternut, acorn squash, spaghetti squash, summer squash,
+kabocha = kabocha squash, zucchini, courgette, marrow, eggplant, aubergine, brinjal,
+cucumber = cucumber stick, tomato, cherry tomato, grape tomato, plum tomato, roma tomato,
 heirloom tomato, sun-dried tomato, tomatillo, bell pepper, red pepper, green pepper, yellow pepper,
 orange pepper, sweet pepper, hot pepper, chili pepper, banana pepper, capsicum, green chili,
 red chili, jalapeno = jalapeno pepper, habanero = habanero pepper, poblano = poblano pepper,
@@ -30,7 +31,8 @@ gherkin, cornichon, sauerkraut, kimchi, crudites, aloo, gobi, palak, methi, peri
 orange bell pepper, scotch bonnet, morel, maitake, delicata squash, yukon gold potato,
 turnip greens, beet greens, dandelion greens, field greens, mesclun, frisee, mizuna, lamb's lettuce,
 leaf lettuce, artichoke heart, bamboo shoot, pea shoot, broccoli sprout, fiddlehead, ramp, salsify,
-moringa, karela, lauki, mooli, petit pois, giardiniera, riced cauliflower, bread and butter pickle
+moringa, karela, lauki, mooli, petit pois, giardiniera, riced cauliflower, bread and butter pickle,
+pumpkin leaf, cassava leaf, sunflower sprout, radish sprout
 `;
 
 export const PULSES = `

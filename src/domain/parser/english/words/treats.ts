@@ -11,7 +11,11 @@ cinnamon bun, cinnamon swirl, bear claw, donut, donut hole, cronut, cruller, chu
 eclair, profiterole, cream puff, cannoli, baklava, strudel, turnover, pie, apple pie, key lime pie,
 lemon meringue pie, banoffee pie, mince pie, tart, bakewell tart, tarte tatin, pastel de nata,
 pancake, hotcake, waffle, crepe, french toast, blini, panettone, stollen, babka, mooncake,
-pan dulce, concha, pop-tart, apple cider donut, cider donut
+pan dulce, concha, pop-tart, apple cider donut, cider donut, whoopie pie, boston cream pie,
+cream pie, devil's food cake, upside down cake, sheet cake, king cake, monkey bread, dutch baby,
+morning bun, sticky bun, sweet roll, kolache, rugelach, palmier, financier, canele, kouign amann,
+eccles cake, welsh cake, fairy cake, rock cake, chelsea bun, iced bun, millionaire's shortbread,
+nanaimo bar, butter tart, egg tart, popover, toaster strudel, lady finger
 `;
 
 export const DESSERTS = `
@@ -39,7 +43,12 @@ swedish fish, jolly rancher, tootsie roll, hershey's kiss, maltesers, smarties, 
 toblerone, dairy milk, ferrero rocher, kinder bueno, wispa, crunchie, aero, oreo = oreo cookie,
 chips ahoy, fig newton, thin mint, nilla wafer, twinkie, digestive, digestive biscuit, hobnob,
 rich tea biscuit, jaffa cake, custard cream, jammie dodger, tim tam, belvita, parle-g,
-marie biscuit, pocky
+marie biscuit, pocky, rice krispie treat = rice krispies treat = rice crispy treat, baby ruth,
+three musketeers = 3 musketeers, payday, milk duds, junior mints, peppermint patty, life savers,
+airheads, laffy taffy, taffy, mike and ike, werther's, nerds, nutter butter, vanilla wafer,
+girl scout cookie, milano cookie, moon pie, honey bun, ding dong, wagon wheel, curly wurly, twirl,
+bounty, galaxy chocolate, quality street, creme egg, mini egg, percy pig, ginger nut,
+bourbon biscuit, hi-chew, gushers
 `;
 
 export const SNACKS = `
@@ -58,9 +67,11 @@ protein bite, cheese puff, sesame stick, pizza roll, bagel bite, snack mix, bar
 
 export const BREAKFAST_CEREALS = `
 porridge, overnight oats, bircher muesli = bircher, cream of wheat, cream of rice, breakfast cereal,
-cornflakes, bran flakes, frosted flakes, raisin bran, all-bran, cheerios, honey nut cheerios, special k,
-rice krispies, coco pops, cocoa puffs, cocoa pebbles, fruity pebbles, froot loops = fruit loops,
-lucky charms, apple jacks, cap'n crunch = captain crunch, cinnamon toast crunch, honey bunches of oats,
-grape-nuts, shredded wheat, mini-wheats, wheaties, chex, trix, kix, weetabix = weet-bix, shreddies,
-frosties, crunchy nut, ready brek, fiber one, life cereal, puffed rice
+cornflakes, bran flakes, frosted flakes, raisin bran, all-bran, cheerios, honey nut cheerios,
+special k, rice krispies = rice crispies, coco pops, cocoa puffs, cocoa pebbles, fruity pebbles,
+froot loops = fruit loops, lucky charms, apple jacks, cap'n crunch = captain crunch,
+cinnamon toast crunch, honey bunches of oats, grape-nuts, shredded wheat, mini-wheats, wheaties,
+chex, trix, kix, weetabix = weet-bix, shreddies, frosties, crunchy nut, ready brek, fiber one,
+life cereal, puffed rice, corn pops, golden grahams, honey smacks, cookie crisp, reese's puffs,
+oatibix, alpen, fruit and fiber, sultana bran, nutri-grain, malt-o-meal
 `;

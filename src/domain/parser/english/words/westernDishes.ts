@@ -33,15 +33,19 @@ red beans and rice, pork and beans, chicken fried steak, country fried steak, sa
 surf and turf, buffalo wing, burnt end, popcorn chicken, pigs in blankets = pig in a blanket,
 ants on a log, hamburger helper, poutine, omelette, denver omelette, western omelette, scramble,
 eggs benedict, eggs florentine, eggs royale, egg bite, avocado toast, stuffed pepper, latke, knish,
-blintz, stir fry, cheese board, cheese plate, tv dinner, fritter
+blintz, stir fry, cheese board, cheese plate, tv dinner, fritter, chicken a la king, egg in a hole,
+hoppin' john, frito pie, tuna noodle casserole, green bean casserole, lobster tail, crab boil,
+seafood boil, shrimp boil, crawfish boil, clam bake, blooming onion, seven layer dip, potato skin,
+spaghettios
 `;
 
 export const BRITISH = `
-fish and chips, bangers and mash, mash, toad in the hole, bubble and squeak, shepherd's pie, cottage pie,
-fish pie, pork pie, steak and kidney pie, pasty, cornish pasty, beef wellington, hotpot = hot pot, roast,
-roast dinner, sunday roast, carvery, full english = full english breakfast, fry-up, ploughman's,
-welsh rarebit, kedgeree, coronation chicken, prawn cocktail, shrimp cocktail, colcannon, pease pudding,
-neeps, tatties, ready meal, cauliflower cheese
+fish and chips, bangers and mash, mash, toad in the hole, bubble and squeak, shepherd's pie,
+cottage pie, fish pie, pork pie, steak and kidney pie, pasty, cornish pasty, beef wellington,
+hotpot = hot pot, roast, roast dinner, sunday roast, carvery, full english = full english breakfast,
+fry-up, ploughman's, welsh rarebit, kedgeree, coronation chicken, prawn cocktail, shrimp cocktail,
+colcannon, pease pudding, neeps, tatties, ready meal, cauliflower cheese, devils on horseback,
+hunter's chicken, potato waffle, potato scone, scouse, stovies, cawl
 `;
 
 export const EUROPEAN = `

@@ -17,7 +17,10 @@ sweet and sour chicken, moo shu pork, malatang, sushi, sashimi, nigiri, maki, te
 california roll, dragon roll, rainbow roll, hand roll, onigiri, bento, ramen = ramen noodle,
 tonkotsu, yakisoba, yakitori, tempura, katsu, tonkatsu, katsu curry, katsudon, gyudon, oyakodon,
 donburi, karaage, gyoza, takoyaki, okonomiyaki, omurice, sukiyaki, shabu shabu, hibachi, miso soup,
-poke, poke bowl, musubi, spam musubi, loco moco, sushi roll
+poke, poke bowl, musubi, spam musubi, loco moco, sushi roll, moo goo gai pan, lo mai gai,
+cheung fun, ho fun, mei fun, pork floss, salt and pepper squid, salt and pepper shrimp,
+twice cooked pork, lion's head meatball, turnip cake, youtiao, jianbing, zongzi, tang yuan, jiaozi,
+baozi, inari, chirashi, chawanmushi, tamagoyaki, oden, ochazuke, philadelphia roll, spider roll
 `;
 
 /** Korean dishes in Latin letters. Those in Hangul belong to the Korean word lists. */
@@ -30,10 +33,13 @@ kkakdugi, namul, banchan, eomuk
 `;
 
 export const SOUTHEAST_ASIAN = `
-pad thai, pad see ew, pad kra pao, drunken noodle, tom yum, tom kha, green curry, red curry, massaman,
-panang, khao soi, larb, som tam, mango sticky rice, satay, pho, banh mi, banh xeo, bun cha, bun bo hue,
-laksa, rendang, nasi goreng, nasi lemak, mee goreng = mi goreng, char kway teow, gado gado, roti canai,
-hainanese chicken, singapore noodle, adobo, sinigang, pancit, lumpia, sisig, lechon, kare-kare, tinola
+pad thai, pad see ew, pad kra pao, drunken noodle, tom yum, tom kha, green curry, red curry,
+massaman, panang, khao soi, larb, som tam, mango sticky rice, satay, pho, banh mi, banh xeo,
+bun cha, bun bo hue, laksa, rendang, nasi goreng, nasi lemak, mee goreng = mi goreng,
+char kway teow, gado gado, roti canai, hainanese chicken, singapore noodle, adobo, sinigang, pancit,
+lumpia, sisig, lechon, kare-kare, tinola, pad kee mao, pad woon sen, khao man gai, khao pad,
+nam tok, moo ping, com tam, bo kho, bun rieu, bun thit nuong, goi cuon, banh cuon, cha gio,
+bak kut teh, kaya toast, soto ayam, bakso, arroz caldo, mohinga, amok
 `;
 
 export const SOUTH_ASIAN = `

@@ -35,3 +35,9 @@ roast, curry, red curry, green curry, stir fry, stew, mash, scramble, tempura, k
 hibachi, satay, masala, tikka, adobo, bulgogi, taco, fajita, gyro, shawarma, doner, hamburger,
 parmesan, coconut
 `;
+
+/** Drinks that also flavour a food: "rum cake", "matcha cookie". */
+export const FLAVOURING_DRINKS = `
+rum, bourbon, whiskey, brandy, amaretto, baileys, kahlua, limoncello, sherry, guinness, champagne,
+tequila, matcha, green tea, earl grey, chai, mocha, eggnog
+`;
