@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parseMeal } from '../parseMeal';
 import { listedKoreanFoods } from './koreanNames';
 import { lexicon } from './lexicon';
