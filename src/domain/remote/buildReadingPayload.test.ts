@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ate, diaryOf, everyMorning, TODAY, went } from '@test/server/diaryToRead';
 import { BRISTOL_TYPES } from '../bristol';
 import { STOOL_COLOURS, SYMPTOM_KEYS } from '../movement';
