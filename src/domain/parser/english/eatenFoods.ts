@@ -1,56 +1,63 @@
-import { endOfClause, endOfLeftOut, skipSmallWords } from './reach';
-import { isFood, type Role, type Term } from './term';
+import { endOfClause, endOfLeftOut, foodsTakenBack, skipSmallWords } from './reach';
+import { isFood, type Term } from './term';
 
-const BEFORE_A_TAKING_BACK = new Set<Role>([
-  'food',
-  'unknown',
-  'stop',
-  'comma',
-  'bracket',
-  'and',
-  'self',
-  'aside',
-]);
-const FURTHEST_LOOK_BACK = 8;
+const TODAY = ['today', 'tonight', 'this'];
+const REFERS_BACK = ['some', 'it', 'them', 'a'];
 
 /** The foods among the terms, less those that were left out, only wanted, or someone else's. */
 export function eatenFoods(terms: readonly Term[]): Term[] {
-  const eaten: Term[] = [];
-  for (let index = 0; index < terms.length;) {
-    if (isFood(terms[index])) eaten.push(terms[index]);
-    else if (takesBack(eaten[eaten.length - 1], terms, index)) eaten.pop();
-    index = nextEaten(terms, index);
+  const eaten = new Set<number>();
+  for (let index = 0; index < terms.length; index = nextToRead(terms, index)) {
+    if (isFood(terms[index])) eaten.add(index);
+    else if (looksBack(terms, index))
+      foodsTakenBack(terms, index).forEach((food) => eaten.delete(food));
   }
-  return eaten;
+  return [...eaten].map((index) => terms[index]);
 }
 
-/** The index of the next term to read, past any foods that this one rules out. */
-function nextEaten(terms: readonly Term[], index: number): number {
+/** The index of the next term, past any foods that this one rules out. */
+function nextToRead(terms: readonly Term[], index: number): number {
   const next = index + 1;
   switch (terms[index].role) {
     case 'without':
     case 'not':
       return endOfLeftOut(terms, next);
+    case 'removed':
+      return looksBack(terms, index) ? next : endOfLeftOut(terms, next);
+    case 'substitute':
+    case 'in':
+      return isReplacedFoodNext(terms, index) ? endOfLeftOut(terms, next) : next;
     case 'wish':
       return endOfUneatenClause(terms, next);
-    case 'habit':
-      return isTodayDifferent(terms, next) ? endOfClause(terms, next) : next;
     case 'person':
       return isSomeoneElseEating(terms, index) ? endOfUneatenClause(terms, next) : next;
-    // "Substituted chicken with tofu" and "substituted tofu for chicken" both mean tofu.
-    case 'substitute':
-      return terms[skipSmallWords(terms, next) + 1]?.name === 'with'
-        ? endOfLeftOut(terms, next)
-        : next;
-    case 'in':
-      return terms[index].name === 'for' &&
-        terms[index - 2]?.name.startsWith('sub') &&
-        isFood(terms[index - 1])
-        ? endOfLeftOut(terms, next)
-        : next;
+    case 'habit':
+      return isTodayDifferent(terms, next) ? endOfClause(terms, next) : next;
     default:
       return next;
   }
+}
+
+/** "Onions removed", "fries but didn't eat them", "tea, no wait, coffee". */
+function looksBack(terms: readonly Term[], index: number): boolean {
+  const { role } = terms[index];
+  const next: Term | undefined = terms[index + 1];
+  if (role === 'removed')
+    return (
+      !isFood(next) && next?.role !== 'determiner' && next?.role !== 'amount' && next?.name !== 'to'
+    );
+  if (role === 'correction')
+    return isFood(terms[skipSmallWords(terms, index + (next?.role === 'comma' ? 2 : 1))]);
+  return role === 'leftOut';
+}
+
+/** "Substituted chicken with tofu" and "substituted tofu for chicken" both mean tofu. */
+function isReplacedFoodNext(terms: readonly Term[], index: number): boolean {
+  if (terms[index].role === 'substitute')
+    return terms[skipSmallWords(terms, index + 1) + 1]?.name === 'with';
+  if (terms[index].name !== 'for' || !isFood(terms[index - 1])) return false;
+  const verb = terms[terms[index - 2]?.role === 'determiner' ? index - 3 : index - 2];
+  return verb?.role === 'substitute' || verb?.name === 'sub';
 }
 
 /** "Was craving cake, so I had some" was eaten after all: the "I had" names nothing else. */
@@ -61,32 +68,14 @@ function endOfUneatenClause(terms: readonly Term[], start: number): number {
     .findIndex((term) => term.role === 'eating' || term.role === 'not');
   if (verb < 0 || terms[end + verb].role === 'not') return end;
   const object = terms.slice(end + verb + 1, endOfClause(terms, end + verb + 1));
-  const refersBack =
-    object[0]?.role === 'amount' || ['some', 'it', 'them', 'a'].includes(object[0]?.name);
+  const refersBack = object[0]?.role === 'amount' || REFERS_BACK.includes(object[0]?.name);
   return refersBack && !object.some(isFood) ? start : end;
-}
-
-/** "Onions removed", "fries but didn't eat them", "tea, no wait, coffee". */
-function takesBack(food: Term | undefined, terms: readonly Term[], index: number): boolean {
-  const { role } = terms[index];
-  if (role !== 'leftOut' && role !== 'correction') return false;
-  const recent = terms.slice(Math.max(0, index - FURTHEST_LOOK_BACK), index);
-  if (
-    !food ||
-    recent.filter(isFood).at(-1) !== food ||
-    !BEFORE_A_TAKING_BACK.has(terms[index - 1].role)
-  )
-    return false;
-  const next = terms[index + 1]?.role === 'comma' ? index + 2 : index + 1;
-  return role === 'leftOut' || isFood(terms[skipSmallWords(terms, next)]);
 }
 
 /** "I usually have oatmeal, but today waffles". With no such turn, the habit is the meal. */
 function isTodayDifferent(terms: readonly Term[], start: number): boolean {
   const end = endOfClause(terms, start);
-  return terms
-    .slice(end, end + 3)
-    .some(({ name }) => name === 'today' || name === 'tonight' || name === 'this');
+  return terms.slice(end, end + 3).some((term) => TODAY.includes(term.name));
 }
 
 /** "My wife had steak", but not "me and my wife had steak" or "with my wife had steak". */

@@ -3,6 +3,8 @@ import { nameOf } from './nameOf';
 import { isOneName, splitRun } from './splitRun';
 import { isFood, KEPT_IN_A_NAME, type Term } from './term';
 
+const LONG_WORD_IN_ING = /.{4}ing$/;
+
 /** The foods in a run of name words that holds at least one. */
 export function foodsOf(run: readonly Term[]): Term[] {
   let end = run.length;
@@ -44,9 +46,11 @@ function foodOf(terms: readonly Term[]): Term {
 }
 
 function isKept(run: readonly Term[], index: number): boolean {
-  const { role } = run[index];
+  const { role, name } = run[index];
   // Without its brand, a "Nature Valley bar" would be only a bar.
   if (role === 'brand') return run[index + 1]?.name === 'bar';
+  // Before a food it is a verb: "reintroducing garlic".
+  if (role === 'unknown' && LONG_WORD_IN_ING.test(name)) return run[index + 1]?.role !== 'food';
   if (role === 'form') return isFood(run[index - 1]);
   return KEPT_IN_A_NAME.has(role);
 }

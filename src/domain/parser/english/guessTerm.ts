@@ -8,7 +8,7 @@ const SINGLE_LETTER = /^[a-z]$/;
 const INFLECTION = /(?:ed|ing|ly|er|est|ish|ful|less|y)$/;
 const PREFIX = /^(?:un|re|pre|over|under|mis|dis)(?=.{4})/;
 const ENGLISH_ENDING =
-  /...(?:tion|sion|ment|ness|ity|ous|[^l]ly|ally|able|ible|ive|ical|ology|ism|ship|ence|ance|ize|scopy|..[^b]ing)$/;
+  /...(?:tion|sion|ment|ness|ity|ous|[^l]ly|ally|able|ible|ive|ical|ology|ism|ship|ence|ance|ize|scopy)$/;
 const PARTICIPLE = /...[^e]ed$/;
 const DRAWN_OUT = /(.)\1{2,}/g;
 

@@ -42,6 +42,7 @@ export const ROLE_LISTS: Record<Exclude<Role, 'food' | 'unknown'>, string[]> = {
   habit: [uneaten.HABITS],
   substitute: [uneaten.SUBSTITUTES],
   correction: [uneaten.CORRECTIONS],
+  removed: [uneaten.REMOVED],
   leftOut: [uneaten.LEFT_OUT],
   free: ['free'],
   and: [grammar.AND],

@@ -1,4 +1,4 @@
-// How far a word such as "without" or "wanted" reaches. Each function gives the index after its end.
+// How far a word such as "without" or "wanted" reaches.
 import { isFood, type FoodGroup, type Role, type Term } from './term';
 
 /** What may stand between "didn't" and its food: "didn't really have any of the cake". */
@@ -12,7 +12,9 @@ const SMALL_WORDS = new Set<Role>([
   'wish',
   'habit',
 ]);
-const CLAUSE_ENDS = new Set<Role>(['stop', 'comma', 'self', 'eating', 'habit']);
+// With no limit, a text of nothing but such words would be read once for each of them.
+const MOST_SMALL_WORDS = 12;
+const CLAUSE_ENDS = new Set<Role>(['wish', 'stop', 'comma', 'self', 'eating', 'habit']);
 /** Nobody leaves these out of another food, so "no sugar and toast" is toast eaten. */
 const STANDS_ALONE = new Set<FoodGroup | undefined>([
   'dish',
@@ -25,8 +27,9 @@ const STANDS_ALONE = new Set<FoodGroup | undefined>([
 const TOPPINGS = new Set<FoodGroup | undefined>(['vegetable', 'flavour', 'cheese', 'generic']);
 
 export function skipSmallWords(terms: readonly Term[], start: number): number {
+  const limit = Math.min(terms.length, start + MOST_SMALL_WORDS);
   let index = start;
-  while (index < terms.length && SMALL_WORDS.has(terms[index].role)) index++;
+  while (index < limit && SMALL_WORDS.has(terms[index].role)) index++;
   return index;
 }
 
@@ -71,4 +74,18 @@ function linkAfter(terms: readonly Term[], food: number): { link?: Role; next: n
     link,
     next: link === 'or' || terms[at + 1]?.name === 'the' ? skipSmallWords(terms, at + 1) : at + 1,
   };
+}
+
+/** The indexes of the foods that a word such as "removed" points back to. */
+export function foodsTakenBack(terms: readonly Term[], index: number): number[] {
+  // In "chicken, skin removed" it points to the skin.
+  if (['ordinary', 'amount'].includes(terms[index - 1]?.role)) return [];
+  let food = index - 1;
+  while (food > index - MOST_SMALL_WORDS && !isFood(terms[food])) food--;
+  if (!isFood(terms[food])) return [];
+  const isSecondTopping =
+    terms[food - 1]?.role === 'and' &&
+    TOPPINGS.has(terms[food].group) &&
+    TOPPINGS.has(terms[food - 2]?.group);
+  return isSecondTopping ? [food - 2, food] : [food];
 }

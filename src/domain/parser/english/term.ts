@@ -54,6 +54,7 @@ export type Role =
   | 'habit'
   | 'substitute'
   | 'correction'
+  | 'removed'
   | 'leftOut'
   | 'free';
 

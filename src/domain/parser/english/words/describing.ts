@@ -2,7 +2,7 @@
 export const QUALIFIERS = `
 decaf = decaffeinated = decaff, half-caf, caffeine-free, gluten-free = gf,
 dairy-free = df = non-dairy, lactose-free = lactofree,
-sugar-free = sugarless = sf = no sugar added = no added sugar = zero sugar,
+sugar-free = sugarless = sf = no sugar added = no added sugar = zero sugar = 0 sugar,
 fat-free = nonfat = non-fat = no fat, full-fat = full cream, low-carb, low-fodmap, low-sugar,
 high-fiber, high-protein, wheat-free, grain-free, nut-free, soy-free, egg-free = eggless,
 meat-free = meatless, non-alcoholic = alcohol-free, vegan, vegetarian, plant-based, keto, diet,
@@ -82,7 +82,7 @@ canned in water, in brine, pan-roasted, pan-grilled, fire-roasted, wood-fired, f
 slow-roasted, twice-baked, sous vide, cold-pressed, air-popped, stone-ground, old-fashioned,
 quick-cook, pasture-raised, antibiotic-free, guilt-free, meal prep, mealprep, rotisserie, deli,
 extra lean, extra firm, extra sharp, part-skim, rasher, zero carb, protein-packed, triple zero,
-double zero, zero percent, zero fat
+double zero, zero percent, zero fat, non-spicy
 `;
 
 /** What the eater thought of it. These go too. */

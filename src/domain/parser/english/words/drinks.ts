@@ -12,10 +12,10 @@ export const TEAS = `
 tea = cuppa, black tea, green tea, white tea, herbal tea, iced tea = ice tea, sweet tea, milk tea,
 bubble tea = boba tea, boba, earl grey = earl grey tea = earl gray = earl gray tea,
 english breakfast tea, breakfast tea, oolong tea = oolong, darjeeling tea = darjeeling, assam tea,
-rooibos tea = rooibos, chamomile tea = chamomile = camomile = camomile tea, peppermint tea, mint tea,
-ginger tea, jasmine tea, fennel tea, barley tea, senna tea, dandelion tea, licorice tea, pu-erh, sencha,
-genmaicha, hojicha, matcha = matcha tea, chai = chai tea, masala chai, yerba mate, london fog, kombucha,
-tisane, arnold palmer
+rooibos tea = rooibos, chamomile tea = chamomile = camomile = camomile tea, peppermint tea,
+mint tea, ginger tea, jasmine tea, fennel tea, barley tea, senna tea, dandelion tea, licorice tea,
+pu-erh, sencha, genmaicha, hojicha, matcha = matcha tea, chai = chai tea, masala chai, yerba mate,
+london fog, kombucha, tisane, arnold palmer, teh tarik
 `;
 
 export const MILKS = `
@@ -44,7 +44,7 @@ jarritos, energy drink, sports drink, red bull, monster = monster energy = monst
 celsius, gatorade, gatorade zero, powerade, pedialyte, liquid iv, pocari sweat, pre-workout,
 slushie = slushy, slurpee, agua fresca, mocktail, shirley temple, sikhye, kvass, aloe vera,
 cherry coke, orange soda, sugarcane juice, nimbu pani, green drink, protein drink, cold drink,
-pink drink, electrolyte drink
+pink drink, electrolyte drink, non-alcoholic beer = no alcohol beer = zero alcohol beer = na beer
 `;
 
 export const ALCOHOL = `

@@ -46,7 +46,8 @@ adding, put, use, used, using, prepare, prepared, include, included, pack, packe
 `;
 
 export const DETERMINERS = `
-a, an, the, my, our, your, his, her, their, this, that, these, those, some, any, another, either
+a, an, the, my, our, your, his, her, their, this, that, these, those, some, any, another, either,
+teh
 `;
 
 /** Words that change nothing around them, not even the reach of a "no". */

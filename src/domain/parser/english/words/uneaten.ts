@@ -2,15 +2,15 @@
 export const WITHOUT = `
 no, without, w/o, w/out, with out, wo, witout, sans, minus, hold, held, skip, skipped, skipping,
 instead of, in place of, in lieu of, rather than, as opposed to, except, except for, apart from,
-excluding, all but, everything but, leave out the, left out the, left off the, left the, leaving out,
-took off the, took out the, picked out the, picked off the, scraped off the, removed the, remove,
-omit, omitted the, avoid, avoided, avoiding, cut out, cutting out, gave up, giving up, quit,
-stayed off, staying off, stayed away from, staying away from, passed on, said no to, turned down,
-declined, refused, resisted, ran out of, run out of, were out of, was out of, we're out of,
-i'm out of, forgot, forgot about, swapped, swapped out, swap, switched from, replaced, traded,
-ditched, neither, none of, zero, free of, free from, allergic to, intolerant to, threw away the,
-threw out the, gave away the, no more, stopped eating, stopped drinking, substitute for,
-replacement for, alternative to, ❌, 🚫
+excluding, all but, everything but, leave out the, left the, leaving out, remove, omit, avoid,
+avoided, avoiding, cut out, cutting out, gave up, giving up, quit, stayed off, staying off,
+stayed away from, staying away from, passed on, said no to, turned down, resisted, ran out of,
+run out of, were out of, was out of, we're out of, i'm out of, forgot, forgot about, swapped,
+swapped out, swap, switched from, replaced, traded, ditched, neither, none of, zero, free of,
+free from, allergic to, intolerant to, threw away the, threw out the, gave away the, no more,
+stopped eating, stopped drinking, substitute for, replacement for, alternative to, ❌, 🚫,
+i passed on, i said no to, said no thanks to, dropped my, i'm off, am off, been off,
+cutting back on, cutting down on, nix, nixed
 `;
 
 /** The food after these was not eaten, if no other verb comes between: "didn't have the soup". */
@@ -31,15 +31,14 @@ tastes like, smelled like, looked like, looks like, was going to, were going to,
 tomorrow, next time, need to buy, shopping list, would kill for, could murder, i miss, used to
 `;
 
-/** The food before these was not eaten: "burger, onions removed". */
+/** The food before these was not eaten: "got fries but didn't eat them". */
 export const LEFT_OUT = `
-removed, omitted, left out, left off, picked out, picked off, taken out, taken off, scraped off,
-untouched, uneaten, not eaten, sold out, : none, (none), (skipped), didn't eat it, didn't eat them,
-didn't drink it, didn't touch it, didn't touch them, didn't have it, did not eat it,
-did not eat them, did not drink it, never ate it, never drank it, couldn't eat it,
-couldn't drink it, forgot to eat it, forgot to drink it, threw it away, threw it out,
-threw them away, gave it away, binned it, i said no, i declined, i passed, i refused,
-turned it down, for tomorrow, for later, didn't touch mine, skipped it
+not eaten, sold out, : none, (none), (skipped), didn't eat it, didn't eat them, didn't drink it,
+didn't touch it, didn't touch them, didn't have it, did not eat it, did not eat them,
+did not drink it, never ate it, never drank it, couldn't eat it, couldn't drink it,
+forgot to eat it, forgot to drink it, threw it away, threw it out, threw them away, gave it away,
+binned it, i said no, i passed, turned it down, for tomorrow, for later, didn't touch mine,
+skipped it
 `;
 
 /** Phrases that look like the ones above, though the food was eaten. */
@@ -65,4 +64,10 @@ substitute, substituted, substituting, subbed
 export const CORRECTIONS = `
 no wait, wait no, i mean, i meant, no sorry, actually no, no actually, scratch that, or rather,
 correction
+`;
+
+/** These go on either side of the food: "removed the onions", "onions removed". */
+export const REMOVED = `
+removed, omitted, left out, left off, picked out, picked off, took out, took off, taken out,
+taken off, scraped off, declined, refused, untouched, uneaten
 `;
