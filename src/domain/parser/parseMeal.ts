@@ -1,5 +1,4 @@
 import { parseEnglish } from './english/parseEnglish';
-import { foodKey } from './foodName';
 import { indexKnownFoods, type KnownFood, type KnownFoodIndex } from './knownFoods';
 import { parseKorean } from './korean/parseKorean';
 import { hasHangul, keyOfTidyName, plainText } from './plainText';
@@ -26,8 +25,8 @@ export function parseMeal(text: string, knownFoods: readonly KnownFood[] = NO_FO
 function namesIn(text: string, known: KnownFoodIndex): string[] {
   if (!hasHangul(text)) return parseEnglish(text, known.phrases);
 
-  const knownName = (phrase: string): string | undefined =>
-    known.names.size > 0 ? known.names.get(foodKey(phrase)) : undefined;
+  // The Korean side asks with phrases that are already in the form of a key.
+  const knownName = (phrase: string): string | undefined => known.names.get(phrase);
   return parseKorean(text, knownName).flatMap((piece) =>
     piece.kind === 'food' ? piece.name : parseEnglish(piece.text, known.phrases),
   );

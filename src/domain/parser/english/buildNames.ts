@@ -63,7 +63,11 @@ function describeLastFood(built: Term[], run: readonly Term[], next?: Term): boo
 function kindOf(food: Term, run: readonly Term[], isBracketed: boolean): Term | undefined {
   if (run.length > 1 || (!isBracketed && run[0].group !== food.group)) return undefined;
   const kind = listedFood([run[0], food]);
-  return isBracketed || kind?.name === run[0].name ? kind : undefined;
+  if (kind?.name === run[0].name) return kind;
+  // "Chicken (butter)" and "tea (milk)" say what was added, not which kind it was.
+  return isBracketed && kind?.group === food.group && run[0].group !== food.group
+    ? kind
+    : undefined;
 }
 
 /** What a run without a food stands for: "a decaf", "had Thai", "McDonald's", or nothing. */

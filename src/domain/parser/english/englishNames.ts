@@ -14,12 +14,12 @@ export function tidyEnglishName(typed: string): string {
     const { term, end } = matchAt(words, start);
     const from = name.indexOf(words[start].typed, position);
     tidy += name.slice(position, from);
-    for (; start < end; start++)
-      position = name.indexOf(words[start].typed, position) + words[start].typed.length;
-    tidy += wordOf(
-      isRespelt(term) ? term : { role: 'unknown', name: name.slice(from, position) },
-      end === words.length,
-    );
+    for (const { typed: word } of words.slice(start, end)) {
+      position = name.indexOf(word, position) + word.length;
+    }
+    const asTyped: Term = { role: 'unknown', name: name.slice(from, position) };
+    tidy += wordOf(isRespelt(term) ? term : asTyped, end === words.length);
+    start = end;
   }
   return tidy + name.slice(position);
 }

@@ -9,9 +9,10 @@ pair, both, each, all, enough, x, ×, approx, approximately, about, around, roug
 
 export const UNITS = `
 g, gr, gm, gms, grm, gram, gramme, kg, kilo, kilogram, mg, mcg, milligram, oz, ozs, ounce, fl, floz,
-fluid, lb, lbs, pound, ml, mls, cl, dl, cc, l, ltr, litre, liter, millilitre, milliliter, pint, quart,
-qt, gallon, cup, c, tsp, tsps, teaspoon, tbsp, tbs, tbl, tblsp, tb, tablespoon, table spoon, tea spoon,
-dessertspoon, inch, cm, foot, footlong, pc, pcs, pkt, pkg, pk, ct, count, ea, qty, unit, iu, nos, svg
+fluid, lb, lbs, pound, ml, mls, cl, dl, cc, l, ltr, litre, liter, millilitre, milliliter, pint,
+quart, qt, gallon, cup, c, tsp, tsps, teaspoon, tbsp, tbs, tbl, tblsp, tb, tablespoon, table spoon,
+tea spoon, dessertspoon, inch, cm, foot, footlong, pc, pcs, pkt, pkg, pk, ct, count, ea, qty, unit,
+iu, nos, svg
 `;
 
 export const PORTIONS = `
@@ -35,6 +36,6 @@ second helping, rasher of, rack, filet of, family size, pearl, stick of
 
 /** What a calorie tracker writes beside a food. */
 export const NUTRIENTS = `
-kcal, cal, cals, calorie, kj, carb, carbohydrate, fat, macro, sodium, fiber, fibre, cholesterol, net,
-total, point, saturated
+kcal, cal, cals, calorie, kj, carb, carbohydrate, fat, macro, sodium, fiber, fibre, cholesterol,
+net, total, point, saturated
 `;

@@ -87,13 +87,13 @@ double zero, zero percent, zero fat, non-spicy
 
 /** What the eater thought of it. These go too. */
 export const OPINIONS = `
-delicious, tasty, yummy, lovely, nice, good, great, amazing, awesome, wonderful, fantastic, excellent,
-perfect, beautiful, gorgeous, incredible, decent, favorite, favourite, fave, fav, best, healthy,
-unhealthy, hearty, heavy, rich, juicy, moist, greasy, oily, fatty, salty, sugary, savory, savoury,
-tangy, zesty, smoky, bland, boring, soggy, stale, dodgy, gross, nasty, disgusting, awful, terrible,
-horrible, mediocre, sad, cheeky, naughty, sneaky, quick, simple, basic, fancy, cheap, expensive, posh,
-proper, real, authentic, gourmet, artisan, premium, deluxe, signature, famous, special, standard,
-typical, super, very, slightly, fairly, pretty, old, new
+delicious, tasty, yummy, lovely, nice, good, great, amazing, awesome, wonderful, fantastic,
+excellent, perfect, beautiful, gorgeous, incredible, decent, favorite, favourite, fave, fav, best,
+healthy, unhealthy, hearty, heavy, rich, juicy, moist, greasy, oily, fatty, salty, sugary, savory,
+savoury, tangy, zesty, smoky, bland, boring, soggy, stale, dodgy, gross, nasty, disgusting, awful,
+terrible, horrible, mediocre, sad, cheeky, naughty, sneaky, quick, simple, basic, fancy, cheap,
+expensive, posh, proper, real, authentic, gourmet, artisan, premium, deluxe, signature, famous,
+special, standard, typical, super, very, slightly, fairly, pretty, old, new
 `;
 
 /** Words that tie the foods on both sides into one name: "honey glazed ham", "pan de yuca". */

@@ -16,20 +16,22 @@ desert
 
 export const BODY_AND_SYMPTOMS = `
 stomach, tummy, belly, gut, bowel, body, mouth, throat, chest, teeth, tooth, hand, eye, face, blood,
-pain, ache, stomachache, headache, migraine, cramp, bloat, gas, gassy, wind, burp, fart, nausea, queasy,
-sick, ill, unwell, vomit, puke, diarrhea, diarrhoea, constipated, heartburn, reflux, acid, stool, poo,
-poop, toilet, loo, bathroom, restroom, urgency, urgent, flare, symptom, ibs, ibd, crohn's, colitis, celiac,
-coeliac, fodmap, sore, upset, hurt, dizzy, tired, sleepy, sluggish, exhausted, fatigue, stress, anxiety,
-hungover, hangover, hungry, hunger, hangry, peckish, starving, famished, thirsty, appetite, full, fever,
-flu, rash, itch, period, gurgle, rumble, digest, poisoning, medicine, ibuprofen, paracetamol, tylenol,
-advil, aspirin, imodium, omeprazole, antacid, antibiotic, insulin, glucose, diabetes, diabetic, weight,
-health, nutrient, nutritional, intake, mood, pregnant, allergic, intolerant, trigger
+pain, ache, stomachache, headache, migraine, cramp, bloat, gas, gassy, wind, burp, fart, nausea,
+queasy, sick, ill, unwell, vomit, puke, diarrhea, diarrhoea, constipated, heartburn, reflux, acid,
+stool, poo, poop, toilet, loo, bathroom, restroom, urgency, urgent, flare, symptom, ibs, ibd,
+crohn's, colitis, celiac, coeliac, fodmap, sore, upset, hurt, dizzy, tired, sleepy, sluggish,
+exhausted, fatigue, stress, anxiety, hungover, hangover, hungry, hunger, hangry, peckish, starving,
+famished, thirsty, appetite, full, fever, flu, rash, itch, period, gurgle, rumble, digest,
+poisoning, medicine, ibuprofen, paracetamol, tylenol, advil, aspirin, imodium, omeprazole, antacid,
+antibiotic, insulin, glucose, diabetes, diabetic, weight, health, nutrient, nutritional, intake,
+mood, pregnant, allergic, intolerant, trigger
 `;
 
 export const CHAT = `
-hi, hey, hello, bye, ok, okay, alright, yes, yeah, yep, yup, nope, nah, please, pls, plz, thank, thx,
-sorry, oops, whoops, ugh, meh, yum, yuck, yay, wow, omg, lol, lmao, haha, hahaha, hehe, mm, hm, nom, btw,
-fyi, tbh, idk, imo, ngl, etc, eg, ie, aka, vs, bc, kinda, sorta, gonna, gotta, dunno, lemme, damn, shit,
-crap, hell, fuck, bloody, god, gosh, delish, siri, google, alexa, afterfork, app, bot, log, diary,
-journal, entry, note, na, n/a, tbd, misc, unknown, test, photo, pic, picture, ur, ya, yo, tho, def, prob
+hi, hey, hello, bye, ok, okay, alright, yes, yeah, yep, yup, nope, nah, please, pls, plz, thank,
+thx, sorry, oops, whoops, ugh, meh, yum, yuck, yay, wow, omg, lol, lmao, haha, hahaha, hehe, mm, hm,
+nom, btw, fyi, tbh, idk, imo, ngl, etc, eg, ie, aka, vs, bc, kinda, sorta, gonna, gotta, dunno,
+lemme, damn, shit, crap, hell, fuck, bloody, god, gosh, delish, siri, google, alexa, afterfork, app,
+bot, log, diary, journal, entry, note, na, n/a, tbd, misc, unknown, test, photo, pic, picture, ur,
+ya, yo, tho, def, prob
 `;

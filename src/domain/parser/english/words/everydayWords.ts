@@ -3,19 +3,20 @@
 
 export const SMALL_WORDS = `
 it, it's, its, itself, you, you're, you've, yourself, him, himself, herself, them, themselves, mine,
-yours, hers, ours, he's, she's, they're, they've, they'd, we're, we'll, that's, there, here, who, whom,
-whose, what, whatever, which, whichever, where, wherever, whenever, why, how, is, are, was, were, being,
-do, does, did, done, doing, will, would, shall, should, could, might, must, ought, shouldn't, aren't,
-ain't, let, if, unless, whether, than, as, like, such, too, also, just, only, still, already, again,
-once, twice, thrice, always, often, sometimes, seldom, soon, now, nowadays, early, late, last, next, first,
-final, maybe, perhaps, probably, possibly, almost, quite, rather, somewhat, somehow, anyway, otherwise,
-therefore, thus, hence, meanwhile, besides, despite, whilst, till, up, down, out, off, away, back, along,
-across, through, throughout, thru, toward, above, below, beneath, underneath, behind, beside, between,
-among, against, within, upon, atop, beyond, past, per, apart, aside, ahead, together, alone, else, every,
-everything, something, anything, nothing, none, anyone, anybody, somewhere, anywhere, everywhere, nowhere,
-anymore, own, same, least, well, overall, altogether, indeed, prior, due, beforehand, kind, sort, thing,
-stuff, way, top, bottom, middle, on top, to go, to taste, at least, at all, at first, at last, at once,
-optional, non, semi, post, re, de, la, le, el, al, au, du, di, con, en, et
+yours, hers, ours, he's, she's, they're, they've, they'd, we're, we'll, that's, there, here, who,
+whom, whose, what, whatever, which, whichever, where, wherever, whenever, why, how, is, are, was,
+were, being, do, does, did, done, doing, will, would, shall, should, could, might, must, ought,
+shouldn't, aren't, ain't, let, if, unless, whether, than, as, like, such, too, also, just, only,
+still, already, again, once, twice, thrice, always, often, sometimes, seldom, soon, now, nowadays,
+early, late, last, next, first, final, maybe, perhaps, probably, possibly, almost, quite, rather,
+somewhat, somehow, anyway, otherwise, therefore, thus, hence, meanwhile, besides, despite, whilst,
+till, up, down, out, off, away, back, along, across, through, throughout, thru, toward, above,
+below, beneath, underneath, behind, beside, between, among, against, within, upon, atop, beyond,
+past, per, apart, aside, ahead, together, alone, else, every, everything, something, anything,
+nothing, none, anyone, anybody, somewhere, anywhere, everywhere, nowhere, anymore, own, same, least,
+well, overall, altogether, indeed, prior, due, beforehand, kind, sort, thing, stuff, way, top,
+bottom, middle, on top, to go, to taste, at least, at all, at first, at last, at once, optional,
+non, semi, post, re, de, la, le, el, al, au, du, di, con, en, et
 `;
 
 export const VERBS = `

@@ -6,7 +6,8 @@ export const WITH = `
 with, w, w/, wth, wit, wiht, along with, together with, alongside, topped with, served with,
 filled with, stuffed with, made with, made of, made from, mixed with, covered in, smothered in,
 dipped in, cooked in, fried in, fried with, spread with, spread on, seasoned with, spiced with,
-flavored with, sweetened with, on top of, containing, including, consisting of, accompanied by, incl
+flavored with, sweetened with, on top of, containing, including, consisting of, accompanied by,
+incl
 `;
 
 /** Signs that separate a list as a comma does. */
@@ -34,15 +35,16 @@ export const SELF = `i, i'm, i've, i'd, i'll, we, we've, we'd, me, us, myself, o
 
 export const EATING = `
 eat, ate, eaten, eating, have, had, has, having, drink a, drink some, drank, drunk, drinking,
-to drink, order, ordered, ordering, get, got, gotten, getting, take, took, taken, taking, try, tried,
-trying, consume, consumed, grab, grabbed, touch, touched, chose, choose, went for, went with,
+to drink, order, ordered, ordering, get, got, gotten, getting, take, took, taken, taking, try,
+tried, trying, consume, consumed, grab, grabbed, touch, touched, chose, choose, went for, went with,
 opted for, settled for, snacked on, snacking on, munched on, nibbled, nibbled on, picked at, sipped,
 devoured, scoffed, downed, chugged, demolished, inhaled, polished off, wolfed down
 `;
 
 export const SERVING = `
-make, made, making, cook, cooking, bring, brought, buy, bought, give, gave, serve, served, add, added,
-adding, put, use, used, using, prepare, prepared, include, included, pack, packed, sent, treated
+make, made, making, cook, cooking, bring, brought, buy, bought, give, gave, serve, served, add,
+added, adding, put, use, used, using, prepare, prepared, include, included, pack, packed, sent,
+treated
 `;
 
 export const DETERMINERS = `

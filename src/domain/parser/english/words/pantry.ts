@@ -1,7 +1,7 @@
 /** Words too vague for a verdict. A longer name, such as soy sauce, is not generic. */
 export const GENERIC = `
-sauce, dressing, seasoning, spice, topping, dip, condiment, garnish, marinade, spread, filling, glaze,
-herb, side dish
+sauce, dressing, seasoning, spice, topping, dip, condiment, garnish, marinade, spread, filling,
+glaze, herb, side dish
 `;
 
 export const GRAINS = `
@@ -19,9 +19,9 @@ flaxseed meal = flax meal
 
 export const PASTA_AND_NOODLES = `
 pasta, spaghetti, penne = penne pasta, fusilli, rigatoni, macaroni, elbow macaroni, linguine,
-fettuccine, tagliatelle, pappardelle, farfalle, bow tie pasta, angel hair pasta = angel hair, rotini,
-ziti, orzo, orecchiette, bucatini, cavatappi, vermicelli, gnocchi, spaetzle, noodle, egg noodle,
-rice noodle, glass noodle, instant noodle, cup noodle, pot noodle, udon = udon noodle,
+fettuccine, tagliatelle, pappardelle, farfalle, bow tie pasta, angel hair pasta = angel hair,
+rotini, ziti, orzo, orecchiette, bucatini, cavatappi, vermicelli, gnocchi, spaetzle, noodle,
+egg noodle, rice noodle, glass noodle, instant noodle, cup noodle, pot noodle, udon = udon noodle,
 soba = soba noodle, somen, shirataki, zoodle
 `;
 

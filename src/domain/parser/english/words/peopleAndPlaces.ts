@@ -1,13 +1,13 @@
 export const PEOPLE = `
-he, she, they, everyone, everybody, everyone else, someone, somebody, nobody, no one, people, mom, mum,
-mommy, mummy, mama, mother, dad, daddy, papa, father, parent, grandma, grandmother, granny, gran, nan,
-nana, grandpa, grandad, granddad, grandfather, grandparent, sister, sis, brother, bro, sibling, aunt,
-auntie, aunty, uncle, cousin, niece, nephew, son, daughter, kid, child, children, toddler, wife, husband,
-hubby, spouse, partner, boyfriend, girlfriend, my gf, fiance, fiancee, in-law, family, relative, friend,
-bestie, buddy, pal, mate, roommate, roomie, flatmate, housemate, neighbor, neighbour, colleague, coworker,
-co-worker, boss, manager, client, customer, team, classmate, teacher, student, guest, host, doctor,
-dentist, nurse, dietitian, waiter, waitress, chef, barista, guy, girl, boy, lad, man, men, woman, women,
-lady, folk, dog, cat
+he, she, they, everyone, everybody, everyone else, someone, somebody, nobody, no one, people, mom,
+mum, mommy, mummy, mama, mother, dad, daddy, papa, father, parent, grandma, grandmother, granny,
+gran, nan, nana, grandpa, grandad, granddad, grandfather, grandparent, sister, sis, brother, bro,
+sibling, aunt, auntie, aunty, uncle, cousin, niece, nephew, son, daughter, kid, child, children,
+toddler, wife, husband, hubby, spouse, partner, boyfriend, girlfriend, my gf, fiance, fiancee,
+in-law, family, relative, friend, bestie, buddy, pal, mate, roommate, roomie, flatmate, housemate,
+neighbor, neighbour, colleague, coworker, co-worker, boss, manager, client, customer, team,
+classmate, teacher, student, guest, host, doctor, dentist, nurse, dietitian, waiter, waitress, chef,
+barista, guy, girl, boy, lad, man, men, woman, women, lady, folk, dog, cat
 `;
 
 /** Common first names, which dictation and hurried typing leave without a capital. */

@@ -67,6 +67,6 @@ export const NUTS_AND_SEEDS = `
 nut, almond = almond nut, walnut, cashew = cashew nut, pecan = pecan nut, pistachio = pistachio nut,
 hazelnut, macadamia = macadamia nut, peanut, groundnut, brazil nut, pine nut, chestnut, tiger nut,
 coconut, seed, chia seed, chia, flaxseed, flax, linseed, hemp, hemp seed, pumpkin seed, pepita,
-sunflower, sunflower seed, sesame seed, poppy seed, peanut butter = pb = creamy peanut butter,
-almond butter, cashew butter, nut butter, sunflower butter, soy, soya, makhana
+sunflower, sunflower seed, sesame seed, poppy seed, almond butter, cashew butter, nut butter,
+sunflower butter, soy, soya, makhana, peanut butter = pb
 `;

@@ -1,14 +1,15 @@
 /** Words with several spellings, in any name. A misspelling is offered, so it does not belong here. */
 export const SPELLINGS = `
 and = & = n = nd, yogurt = yoghurt = yogourt, chili = chilli = chile = chilly, donut = doughnut,
-omelette = omelet, hummus = houmous = hommus = humous, pita = pitta, whiskey = whisky, ketchup = catsup,
-lasagna = lasagne, bbq = barbecue = barbeque, chocolate = choc = choccy, licorice = liquorice,
-sandwich = sarnie = sammich = sando, kebab = kabob = kebob = kabab, dal = dhal = daal = dahl,
-chapati = chapatti = chappati = chapathi, biryani = biriyani, kimchi = kimchee, gimbap = kimbap,
-filo = phyllo, flavored = flavoured, flavor = flavour, fiber = fibre, idli = idly, lychee = litchi,
-pierogi = perogi = pierogy, fettuccine = fettucine = fettuccini, tabbouleh = tabouli = tabouleh,
-bulgur = bulghur = bulgar, shawarma = shwarma = schwarma, matzo = matzah = matzoh, avocado = avo,
-chicken = chkn = chix, parmesan = parm, mozzarella = mozz, pilaf = pilaff, choy = choi,
+omelette = omelet, hummus = houmous = hommus = humous, pita = pitta, whiskey = whisky,
+ketchup = catsup, lasagna = lasagne, bbq = barbecue = barbeque, chocolate = choc = choccy,
+licorice = liquorice, sandwich = sarnie = sammich = sando, kebab = kabob = kebob = kabab,
+dal = dhal = daal = dahl, chapati = chapatti = chappati = chapathi, biryani = biriyani,
+kimchi = kimchee, gimbap = kimbap, filo = phyllo, flavored = flavoured, flavor = flavour,
+fiber = fibre, idli = idly, lychee = litchi, pierogi = perogi = pierogy,
+fettuccine = fettucine = fettuccini, tabbouleh = tabouli = tabouleh, bulgur = bulghur = bulgar,
+shawarma = shwarma = schwarma, matzo = matzah = matzoh, avocado = avo, chicken = chkn = chix,
+parmesan = parm, mozzarella = mozz, pilaf = pilaff, choy = choi,
 tteokbokki = ddeokbokki = topokki = dukbokki, sambar = sambhar, puri = poori, sabzi = sabji = subzi
 `;
 

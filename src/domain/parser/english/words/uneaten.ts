@@ -10,7 +10,7 @@ swapped out, swap, switched from, replaced, traded, ditched, neither, none of, z
 free from, allergic to, intolerant to, threw away the, threw out the, gave away the, no more,
 stopped eating, stopped drinking, substitute for, replacement for, alternative to, ❌, 🚫,
 i passed on, i said no to, said no thanks to, dropped my, i'm off, am off, been off,
-cutting back on, cutting down on, nix, nixed
+cutting back on, cutting down on, nix, nixed, no fat-free
 `;
 
 /** The food after these was not eaten, if no other verb comes between: "didn't have the soup". */

@@ -1,13 +1,13 @@
 export const SANDWICHES = `
 sandwich, club sandwich, breakfast sandwich, open sandwich, grilled cheese, grilled cheese sandwich,
 peanut butter and jelly sandwich = pb and j = pbj = pb and j sandwich = pbj sandwich = pb and jelly sandwich,
-blt = blt sandwich, reuben, monte cristo, croque monsieur, croque madame, french dip, sloppy joe, po' boy,
-cheesesteak, philly cheesesteak = philly cheese steak, tuna melt, patty melt, turkey club, chicken club,
-lobster roll, sausage roll, sub, hoagie, panini, toastie, butty, chip butty, wrap, breakfast wrap,
-burger, hamburger, cheeseburger, veggie burger, smash burger, impossible burger, beyond burger, slider,
-hot dog, corn dog, chili dog, big mac, whopper, quarter pounder, mcchicken, mcdouble, mcnugget,
-chicken mcnugget, mcmuffin, egg mcmuffin, sausage mcmuffin, mcgriddle, filet-o-fish, happy meal,
-baconator, crunchwrap, crunchwrap supreme, zinger
+blt = blt sandwich, reuben, monte cristo, croque monsieur, croque madame, french dip, sloppy joe,
+po' boy, cheesesteak, philly cheesesteak = philly cheese steak, tuna melt, patty melt, turkey club,
+chicken club, lobster roll, sausage roll, sub, hoagie, panini, toastie, butty, chip butty, wrap,
+breakfast wrap, burger, hamburger, cheeseburger, veggie burger, smash burger, impossible burger,
+beyond burger, slider, hot dog, corn dog, chili dog, big mac, whopper, quarter pounder, mcchicken,
+mcdouble, mcnugget, chicken mcnugget, mcmuffin, egg mcmuffin, sausage mcmuffin, mcgriddle,
+filet-o-fish, happy meal, baconator, crunchwrap, crunchwrap supreme, zinger
 `;
 
 export const SOUPS_AND_SALADS = `

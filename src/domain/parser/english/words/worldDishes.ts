@@ -25,11 +25,11 @@ baozi, inari, chirashi, chawanmushi, tamagoyaki, oden, ochazuke, philadelphia ro
 
 /** Korean dishes in Latin letters. Those in Hangul belong to the Korean word lists. */
 export const KOREAN = `
-bibimbap, bulgogi, galbi = kalbi, dakgalbi, samgyeopsal, korean bbq = kbbq, japchae, gimbap, tteokbokki,
-tteok, tteokguk, jjigae, kimchi jjigae, doenjang jjigae, budae jjigae, sundubu, sundubu jjigae,
-jjajangmyeon = jajangmyeon, jjamppong, naengmyeon, kalguksu, ramyeon = ramyun, buldak, mandu, pajeon,
-jeon, bossam, jokbal, samgyetang, seolleongtang, galbitang, gamjatang, yukgaejang, gukbap, miyeokguk,
-kkakdugi, namul, banchan, eomuk
+bibimbap, bulgogi, galbi = kalbi, dakgalbi, samgyeopsal, korean bbq = kbbq, japchae, gimbap,
+tteokbokki, tteok, tteokguk, jjigae, kimchi jjigae, doenjang jjigae, budae jjigae, sundubu,
+sundubu jjigae, jjajangmyeon = jajangmyeon, jjamppong, naengmyeon, kalguksu, ramyeon = ramyun,
+buldak, mandu, pajeon, jeon, bossam, jokbal, samgyetang, seolleongtang, galbitang, gamjatang,
+yukgaejang, gukbap, miyeokguk, kkakdugi, namul, banchan, eomuk
 `;
 
 export const SOUTHEAST_ASIAN = `
@@ -44,18 +44,19 @@ bak kut teh, kaya toast, soto ayam, bakso, arroz caldo, mohinga, amok
 
 export const SOUTH_ASIAN = `
 curry, masala, tikka, tikka masala, chicken tikka masala, butter chicken, tandoori chicken, korma,
-vindaloo, madras, jalfrezi, balti, bhuna, dhansak, rogan josh, karahi = kadai, makhani, keema, nihari,
-haleem, biryani, pulao, pilaf, khichdi, curd rice, dal, dal makhani, dal tadka, tarka dal, rajma, chole,
-chana masala, saag, saag aloo, saag paneer, palak paneer, matar paneer, shahi paneer,
+vindaloo, madras, jalfrezi, balti, bhuna, dhansak, rogan josh, karahi = kadai, makhani, keema,
+nihari, haleem, biryani, pulao, pilaf, khichdi, curd rice, dal, dal makhani, dal tadka, tarka dal,
+rajma, chole, chana masala, saag, saag aloo, saag paneer, palak paneer, matar paneer, shahi paneer,
 paneer butter masala, aloo gobi, baingan bharta, malai kofta, bhurji, kadhi, sabzi, poriyal, avial,
-sambar, rasam, idli, dosa, masala dosa, uttapam, appam, puttu, vada, vada pav, upma, poha, pongal, dalia,
-dhokla, chilla, samosa, pakora, bhaji, pav bhaji, kachori, chaat, pani puri, bhel puri, aloo tikki, momo,
-thali, kottu, maggi
+sambar, rasam, idli, dosa, masala dosa, uttapam, appam, puttu, vada, vada pav, upma, poha, pongal,
+dalia, dhokla, chilla, samosa, pakora, bhaji, pav bhaji, kachori, chaat, pani puri, bhel puri,
+aloo tikki, momo, thali, kottu, maggi
 `;
 
 export const MIDDLE_EASTERN_AND_AFRICAN = `
-kebab, doner, doner kebab, shish kebab, skewer, shawarma, kofta = kofte, kibbeh, shakshuka, tabbouleh,
-fattoush, mezze = meze, mujadara, ful medames, manakish, lahmacun, pide, borek, gozleme, menemen, koshari,
-mansaf, maqluba, ghormeh sabzi, tahdig, plov, tagine, harira, jollof rice = jollof, fufu, egusi, suya,
-ugali, doro wat, tibs, shiro, bobotie, boerewors, bunny chow
+kebab, doner, doner kebab, shish kebab, skewer, shawarma, kofta = kofte, kibbeh, shakshuka,
+tabbouleh, fattoush, mezze = meze, mujadara, ful medames, manakish, lahmacun, pide, borek, gozleme,
+menemen, koshari, mansaf, maqluba, ghormeh sabzi, tahdig, plov, tagine, harira,
+jollof rice = jollof, fufu, egusi, suya, ugali, doro wat, tibs, shiro, bobotie, boerewors,
+bunny chow
 `;
