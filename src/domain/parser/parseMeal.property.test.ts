@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { listedEnglishFoods } from './english/englishNames';
 import { FOOD_LISTS, ROLE_LISTS } from './english/lists';
 import { entriesOf } from './english/wordList';
