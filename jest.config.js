@@ -9,6 +9,13 @@ const phoneProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   moduleNameMapper,
+  // The preset's list, and the bottom sheet, whose worklets Babel has to mark.
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|standard-navigation|@gorhom))',
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/nativeMocks.ts'],
   testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/adapters/**/*.test.ts'],
 });
 

@@ -1,6 +1,9 @@
 export const LOCALES = ['en', 'ko'] as const;
 export type Locale = (typeof LOCALES)[number];
 
+/** For a name that is typed by hand. */
+export const FOOD_NAME_LIMIT = 80;
+
 export interface Food {
   id: string;
   name: string;

@@ -1,4 +1,5 @@
-import type { MealFood } from './food';
+import type { FoodChoice, MealFood } from './food';
+import type { Moment } from './moment';
 import type { Photo } from './photo';
 import type { Day, Instant, UtcOffset } from './time';
 
@@ -9,6 +10,7 @@ export const MEAL_STATUSES = ['complete', 'toDescribe'] as const;
 export type MealStatus = (typeof MEAL_STATUSES)[number];
 
 export const MEAL_TEXT_LIMIT = 2000;
+export const PLACE_NAME_LIMIT = 200;
 
 export interface Meal {
   id: string;
@@ -28,6 +30,18 @@ export interface Meal {
   photos: Photo[];
   createdAt: Instant;
   updatedAt: Instant;
+}
+
+/** What a person says about a meal. The diary works out the rest. */
+export interface MealInput extends Omit<
+  Meal,
+  'id' | 'day' | 'status' | 'foods' | 'createdAt' | 'updatedAt'
+> {
+  foods: FoodChoice[];
+}
+
+export function momentOf({ eatenAt, utcOffset }: Pick<Meal, 'eatenAt' | 'utcOffset'>): Moment {
+  return { at: eatenAt, utcOffset };
 }
 
 export function slotForHour(hour: number): Slot {

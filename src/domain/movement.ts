@@ -1,4 +1,5 @@
 import type { BristolType } from './bristol';
+import type { Moment } from './moment';
 import type { Photo } from './photo';
 import { MINUTE, type Day, type Instant, type UtcOffset } from './time';
 
@@ -35,6 +36,14 @@ export interface Movement {
   photos: Photo[];
   createdAt: Instant;
   undoUntil: Instant;
+}
+
+/** What a person says about a movement. The diary works out the rest. */
+export type MovementInput = Omit<Movement, 'id' | 'day' | 'createdAt' | 'undoUntil'>;
+
+/** What one tap says: a type and a time. */
+export function bareMovement(bristol: BristolType, moment: Moment): MovementInput {
+  return { ...moment, bristol, colour: null, symptoms: [], note: null, photos: [] };
 }
 
 const COLOURS_FOR_A_DOCTOR: readonly (StoolColour | null)[] = ['black', 'red', 'pale'];

@@ -1,4 +1,4 @@
-import { LOCALES } from './food';
+import { LOCALES, type Locale } from './food';
 import type { Instant } from './time';
 
 export const LANGUAGE_CHOICES = ['system', ...LOCALES] as const;
@@ -24,3 +24,7 @@ export const FIRST_SETTINGS: Settings = {
   favoriteDrinkFoodId: null,
   lastBackupAt: null,
 };
+
+export function languageFor({ language }: Settings, phoneLanguage: Locale): Locale {
+  return language === 'system' ? phoneLanguage : language;
+}

@@ -11,6 +11,10 @@ export type UtcOffset = number;
 /** A calendar day, as YYYY-MM-DD. Days sort and compare as text. */
 export type Day = string;
 
+/** From Sunday to Saturday. */
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
+export type Weekday = (typeof WEEKDAYS)[number];
+
 /** A run of days that includes both ends. */
 export interface Period {
   first: Day;
@@ -53,4 +57,9 @@ export function daysOf({ first, last }: Period): Day[] {
 
 export function periodEnding(last: Day, dayCount: number): Period {
   return { first: plusDays(last, 1 - dayCount), last };
+}
+
+export function isDay(text: string): boolean {
+  const midnight = Date.parse(text);
+  return !Number.isNaN(midnight) && livedDay(midnight, 0) === text;
 }

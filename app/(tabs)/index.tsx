@@ -1,0 +1,1 @@
+export { default } from '@/features/meals/screens/MealsScreen';

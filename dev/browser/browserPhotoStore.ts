@@ -1,0 +1,13 @@
+import type { PhotoStore } from '@/services/PhotoStore';
+
+export async function browserPhotoStore(): Promise<PhotoStore> {
+  return {
+    uriOf: (fileName) => fileName,
+    list: () => [],
+    read: async () => new Uint8Array(),
+    write: async () => {},
+    shrink: async () => '',
+    remove: () => {},
+    clear: async () => {},
+  };
+}

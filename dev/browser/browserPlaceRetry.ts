@@ -1,0 +1,5 @@
+import type { PlaceRetry } from '@/services/PlaceRetry';
+
+export function browserPlaceRetry(): PlaceRetry {
+  return {};
+}

@@ -1,0 +1,29 @@
+import { spawn } from 'node:child_process';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', CI: '1' };
+
+/** Serves the browser preview on loopback until this process ends, and gives its address. */
+export async function startPreview(port: string): Promise<string> {
+  const command = [require.resolve('expo/bin/cli'), 'start', 'dev', '--localhost', '--port', port];
+  const expo = spawn(process.execPath, command, {
+    env: { ...process.env, ...OFFLINE },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  expo.unref();
+  process.on('exit', () => expo.kill());
+
+  const address = `http://localhost:${port}`;
+  while (!(await isAnswering(address))) {
+    if (expo.exitCode !== null) throw new Error('The preview did not start');
+    await sleep(500);
+  }
+  return address;
+}
+
+function isAnswering(address: string): Promise<boolean> {
+  return fetch(address).then(
+    (response) => response.ok,
+    () => false,
+  );
+}

@@ -1,0 +1,5 @@
+import type { FileExchange } from '@/services/FileExchange';
+
+export function phoneFileExchange(): FileExchange {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Inbox } from '@/services/Inbox';
+
+export function phoneInbox(): Inbox {
+  return { clear: () => {} };
+}

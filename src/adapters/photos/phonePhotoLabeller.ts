@@ -1,0 +1,5 @@
+import type { PhotoLabeller } from '@/services/PhotoLabeller';
+
+export function phonePhotoLabeller(): PhotoLabeller {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PhotoPicker } from '@/services/PhotoPicker';
+
+export function phonePhotoPicker(): PhotoPicker {
+  return {};
+}

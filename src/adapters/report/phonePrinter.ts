@@ -1,0 +1,5 @@
+import type { Printer } from '@/services/Printer';
+
+export function phonePrinter(): Printer {
+  return { clear: () => {} };
+}

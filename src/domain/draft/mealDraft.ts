@@ -1,0 +1,81 @@
+import type { FoodChoice } from '../food';
+import { momentOf, slotForHour, type Meal, type MealInput, type Slot } from '../meal';
+import type { Moment } from '../moment';
+import { isDrinkFood } from '../parser/foodName';
+import type { Photo } from '../photo';
+import { livedTime } from '../time';
+
+/** A meal while it is being written. */
+export interface MealDraft {
+  text: string;
+  foods: FoodChoice[];
+  removedFoods: string[];
+  /** Null means the moment of saving. */
+  moment: Moment | null;
+  /** Null follows the time. */
+  slot: Slot | null;
+  /** Null follows the foods. */
+  isDrink: boolean | null;
+  placeName: string;
+  lat: number | null;
+  lng: number | null;
+  photos: Photo[];
+}
+
+export const BLANK_DRAFT: MealDraft = {
+  text: '',
+  foods: [],
+  removedFoods: [],
+  moment: null,
+  slot: null,
+  isDrink: null,
+  placeName: '',
+  lat: null,
+  lng: null,
+  photos: [],
+};
+
+/** A slot or drink flag that differs from what would follow was set by hand, and stays so. */
+export function draftOf(meal: Meal): MealDraft {
+  const moment = momentOf(meal);
+  return {
+    text: meal.text,
+    foods: meal.foods.map(({ name, source }) => ({ name, source })),
+    removedFoods: meal.removedFoods,
+    moment,
+    slot: meal.slot === slotAt(moment) ? null : meal.slot,
+    isDrink: meal.isDrink === areAllDrinks(meal.foods) ? null : meal.isDrink,
+    placeName: meal.placeName ?? '',
+    lat: meal.lat,
+    lng: meal.lng,
+    photos: meal.photos,
+  };
+}
+
+/** Takes what was eaten from an earlier meal, and leaves its time, place and photos. */
+export function withMealAgain(draft: MealDraft, earlier: Meal): MealDraft {
+  const { text, foods, removedFoods, isDrink } = draftOf(earlier);
+  const words = text.trim() === '' ? foods.map((food) => food.name).join(', ') : text;
+  return { ...draft, text: words, foods, removedFoods, isDrink };
+}
+
+/** The meal that saving the draft at `now` would make. */
+export function settleDraft({ moment, ...draft }: MealDraft, now: Moment): MealInput {
+  const eaten = moment ?? now;
+  return {
+    ...draft,
+    eatenAt: eaten.at,
+    utcOffset: eaten.utcOffset,
+    slot: draft.slot ?? slotAt(eaten),
+    isDrink: draft.isDrink ?? areAllDrinks(draft.foods),
+    placeName: draft.placeName.trim() || null,
+  };
+}
+
+function slotAt({ at, utcOffset }: Moment): Slot {
+  return slotForHour(livedTime(at, utcOffset).hour);
+}
+
+function areAllDrinks(foods: readonly FoodChoice[]): boolean {
+  return foods.length > 0 && foods.every((food) => isDrinkFood(food.name));
+}

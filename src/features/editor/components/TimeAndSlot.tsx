@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SLOTS } from '@/domain/meal';
+import { Segments } from '@/shared/atoms/Segments';
+import { MomentField } from '@/shared/components/fields/MomentField';
+import { space } from '@/shared/theme/tokens';
+import type { MealForm } from '../hooks/useMealForm';
+
+interface TimeAndSlotProps {
+  form: MealForm;
+  isNew: boolean;
+}
+
+export function TimeAndSlot({ form, isNew }: TimeAndSlotProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.fields}>
+      <MomentField
+        value={form.draft.moment}
+        hasShortcuts={isNew}
+        error={form.errors.moment?.message}
+        onChange={(moment) => form.set({ moment })}
+      />
+      <Segments
+        label={t('editor.slot')}
+        options={SLOTS}
+        value={form.settled.slot}
+        nameOf={(slot) => t(`entry.slot.${slot}`)}
+        onChange={(slot) => form.set({ slot })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: space.md },
+});

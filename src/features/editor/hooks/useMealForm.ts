@@ -1,0 +1,43 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useTranslation } from 'react-i18next';
+import { readKnownFoods, type FoodWithAliases } from '@/diary/foods/knownFoods';
+import { removeMeal, saveMeal } from '@/diary/meals/writeMeals';
+import { settleDraft, type MealDraft } from '@/domain/draft/mealDraft';
+import type { MealInput } from '@/domain/meal';
+import { momentIn } from '@/domain/moment';
+import { useDiaryQuery } from '@/shared/hooks/useDiaryQuery';
+import { useDiaryWrite } from '@/shared/hooks/useDiaryWrite';
+import { useDraftForm, type DraftForm } from '@/shared/hooks/useDraftForm';
+import { useServices } from '@/shared/providers/ServicesContext';
+import { useNow } from '@/shared/store/ambient';
+import { mealRules } from '../mealRules';
+import { useLeaveGuard } from './useLeaveGuard';
+
+export interface MealForm extends DraftForm<MealDraft> {
+  /** The draft with its time, slot and drink flag worked out. */
+  settled: MealInput;
+  knownFoods: FoodWithAliases[];
+  save: () => Promise<void>;
+  remove: () => Promise<void>;
+}
+
+export function useMealForm(id: string, start: MealDraft): MealForm {
+  const { t } = useTranslation();
+  const { clock, feedback } = useServices();
+  const form = useDraftForm(yupResolver(mealRules(t, clock)), start);
+  const knownFoods = useDiaryQuery(readKnownFoods);
+  const write = useDiaryWrite();
+  const leave = useLeaveGuard(form.hasChanges);
+  const settled = settleDraft(form.draft, momentIn(clock.zone, useNow()));
+
+  const save = form.handleSubmit((draft) => {
+    if (write((diary) => saveMeal(diary, id, settleDraft(draft, diary.now())))) leave();
+  });
+
+  async function remove(): Promise<void> {
+    const isSure = await feedback.confirm(t('editor.deleteQuestion', { returnObjects: true }));
+    if (isSure && write((diary) => removeMeal(diary, id))) leave();
+  }
+
+  return { ...form, settled, knownFoods, save, remove };
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function HabitSegment(): ReactNode {
+  return null;
+}

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TabPage } from '@/shared/components/page/TabPage';
+
+export default function StoolScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <TabPage title={t('shell.tabs.stool')} />;
+}

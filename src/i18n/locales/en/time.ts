@@ -1,0 +1,17 @@
+export const time = {
+  today: 'Today',
+  yesterday: 'Yesterday',
+  am: '{{time}} AM',
+  pm: '{{time}} PM',
+  datePattern: 'EEE d MMM',
+  dateWithYearPattern: 'EEE d MMM y',
+  hours: '{{hours}} h',
+  minutes: '{{minutes}} min',
+  when: 'When',
+  now: 'Now',
+  ago: '{{span}} ago',
+  pick: 'Pick',
+  pickLabel: 'Pick a date and time',
+  dateAndTime: 'Date and time',
+  inFuture: 'That time is still to come. Pick now or earlier.',
+};

@@ -1,0 +1,3 @@
+import type { habit as english } from '../en/habit';
+
+export const habit: typeof english = {};

@@ -1,0 +1,3 @@
+import type { outside as english } from '../en/outside';
+
+export const outside: typeof english = {};

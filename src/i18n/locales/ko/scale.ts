@@ -1,0 +1,46 @@
+import type { scale as english } from '../en/scale';
+
+export const scale: typeof english = {
+  type: '{{type}}형',
+  consistency: {
+    veryHard: '매우 딱딱함',
+    hard: '딱딱함',
+    firm: '단단함',
+    smooth: '매끈함',
+    soft: '부드러움',
+    mushy: '죽 같음',
+    watery: '물 같음',
+  },
+  description: {
+    veryHard: '힘을 줘야 나오는 작고 마른 알갱이',
+    hard: '알갱이가 뭉쳐 울퉁불퉁한 한 덩어리',
+    firm: '겉이 갈라진 길쭉한 덩어리',
+    smooth: '길고 매끈하게 이어진 바나나 모양',
+    soft: '모양은 남아 있는 말랑한 덩어리 몇 개',
+    mushy: '죽처럼 퍼져 모양이 없는 변',
+    watery: '건더기 없이 물처럼 나오는 변',
+  },
+  band: { hard: '딱딱한 변', normal: '보통 변', loose: '묽은 변' },
+  colour: {
+    brown: '갈색',
+    yellow: '노란색',
+    green: '녹색',
+    black: '검은색',
+    red: '붉은색',
+    pale: '회백색',
+    other: '기타',
+  },
+  symptom: {
+    pain: '복통',
+    cramps: '쥐어짜는 통증',
+    bloating: '더부룩함',
+    gas: '가스',
+    urgency: '급한 변의',
+    straining: '힘주기',
+    incomplete: '잔변감',
+    nausea: '메스꺼움',
+    mucus: '점액',
+    blood: '피 섞임',
+    wokeMe: '자다 깸',
+  },
+};

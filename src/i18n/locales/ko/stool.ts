@@ -1,0 +1,3 @@
+import type { stool as english } from '../en/stool';
+
+export const stool: typeof english = {};

@@ -1,0 +1,32 @@
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { AmbientProvider } from '@/shared/providers/AmbientProvider';
+import { ServicesContext } from '@/shared/providers/ServicesContext';
+import { createOverlays, OverlaysContext } from '@/shared/store/overlays';
+import { Chores } from './chores/Chores';
+import { DiaryGate } from './DiaryGate';
+import type { Launch } from './launch';
+
+interface AppProvidersProps extends PropsWithChildren {
+  launch: Launch;
+}
+
+export function AppProviders({ launch, children }: AppProvidersProps): ReactElement {
+  const [overlays] = useState(createOverlays);
+
+  return (
+    <ServicesContext value={launch.services}>
+      <DiaryGate launch={launch}>
+        <AmbientProvider>
+          <OverlaysContext value={overlays}>
+            <GestureHandlerRootView>
+              <KeyboardProvider>{children}</KeyboardProvider>
+            </GestureHandlerRootView>
+            <Chores />
+          </OverlaysContext>
+        </AmbientProvider>
+      </DiaryGate>
+    </ServicesContext>
+  );
+}

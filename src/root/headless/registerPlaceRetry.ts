@@ -1,0 +1,3 @@
+import type { Launch } from '../launch';
+
+export function registerPlaceRetry(launch: Launch): void {}

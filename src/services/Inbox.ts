@@ -1,0 +1,4 @@
+export interface Inbox {
+  /** Drops every waiting and set-aside entry. */
+  clear: () => void;
+}

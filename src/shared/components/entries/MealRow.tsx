@@ -1,0 +1,46 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MealWithFollower } from '@/domain/follower';
+import { momentOf } from '@/domain/meal';
+import { Touchable } from '../../atoms/Touchable';
+import { useFollowerWords } from '../../hooks/useFollowerWords';
+import { useTimeWords } from '../../hooks/useTimeWords';
+import { RowLayout } from '../rows/RowLayout';
+import { spokenRow } from '../rows/spokenRow';
+import { MealRing } from './MealRing';
+
+interface MealRowProps {
+  meal: MealWithFollower;
+  /** In place of the meal's foods and place. */
+  detail?: string;
+  /** In place of its time. */
+  value?: string;
+}
+
+/** A meal in any list. A tap opens its editor. */
+export function MealRow({ meal, detail, value }: MealRowProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const time = useTimeWords().time(momentOf(meal));
+  const followed = useFollowerWords(meal);
+  const foods = meal.foods.map((food) => food.name);
+  const title = meal.text.trim() || foods.join(', ') || t('entry.toDescribe');
+  const place = meal.placeName === null ? [] : [t('entry.atPlace', { place: meal.placeName })];
+  const secondLine = detail ?? [...foods, ...place].join(' · ');
+
+  return (
+    <Touchable
+      label={spokenRow(title, detail ?? time, followed)}
+      onPress={() => router.navigate({ pathname: '/meal/[id]', params: { id: meal.id } })}
+    >
+      <RowLayout
+        lead={<MealRing meal={meal} />}
+        title={title}
+        detail={secondLine}
+        value={value ?? time}
+        maxLines={2}
+      />
+    </Touchable>
+  );
+}

@@ -1,0 +1,7 @@
+import { use, type Context } from 'react';
+
+export function useProvided<T>(context: Context<T | undefined>): T {
+  const value = use(context);
+  if (value === undefined) throw new Error('This component is outside its provider');
+  return value;
+}

@@ -1,0 +1,5 @@
+import type { PhotoLabeller } from '@/services/PhotoLabeller';
+
+export function fakePhotoLabeller(): PhotoLabeller {
+  return {};
+}
