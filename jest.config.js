@@ -8,14 +8,15 @@ const moduleNameMapper = {
 const phoneProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  moduleNameMapper,
+  // Metro takes the bottom sheet's source too, by its package's `react-native` field.
+  moduleNameMapper: { ...moduleNameMapper, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   // The preset's list, and the bottom sheet, whose worklets Babel has to mark.
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|standard-navigation|@gorhom))',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
-  setupFilesAfterEnv: ['<rootDir>/test/nativeMocks.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/nativeMocks.ts', '<rootDir>/test/cleanConsole.ts'],
   testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/adapters/**/*.test.ts'],
 });
 

@@ -16,3 +16,9 @@ textarea:focus {
   color-scheme: light dark;
   font: 16px Pretendard-Regular;
 }
+
+/* A browser would scroll a sheet's hidden overflow to reach a field that takes the focus. */
+[role='dialog'],
+[role='dialog'] > div {
+  overflow: clip !important;
+}

@@ -5,7 +5,7 @@ import { ALL_SCENES } from './allScenes';
 import { startPreview } from './preview';
 import { openPhone, PHONES, play, resize } from './stage';
 
-const SETTLE_MS = 500;
+const SETTLE_FRAMES = 8;
 
 /** Reanimated remarks on the setting that keeps the pictures still. */
 const REDUCED_MOTION_NOTE = 'Reduced motion setting is enabled';
@@ -45,9 +45,17 @@ async function takePictures(page: Page, name: string): Promise<void> {
     await resize(page, phone);
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(SETTLE_MS);
+      await settle(page);
       await page.screenshot({ path: `screenshots/${name}-${colorScheme}-${phone.width}.png` });
     }
+  }
+}
+
+/** Counts frames rather than time, so that a busy machine waits longer. */
+async function settle(page: Page): Promise<void> {
+  const body = await page.$('body');
+  for (let frame = 0; frame < SETTLE_FRAMES; frame += 1) {
+    await body?.waitForElementState('stable');
   }
 }
 

@@ -12,7 +12,7 @@ import { useNow, useRegion, useToday } from '../../store/ambient';
 import { space } from '../../theme/tokens';
 import { GroupHeading } from '../page/GroupHeading';
 
-const SHORTCUTS = [30 * MINUTE, HOUR];
+const SHORTCUTS = [0, 30 * MINUTE, HOUR];
 
 interface MomentFieldProps {
   /** Null means now. */
@@ -40,6 +40,7 @@ export function MomentField({
   const [lastShortcut, setLastShortcut] = useState<{ ago: number; at: Instant }>();
   const chosenAgo = lastShortcut?.at === value?.at ? lastShortcut?.ago : undefined;
   const shown = value ?? momentIn(clock.zone, now);
+  const when = words.dayAndTime(shown);
 
   function handleShortcut(ago: number): void {
     const at = clock.now() - ago;
@@ -55,43 +56,25 @@ export function MomentField({
 
   return (
     <View>
-      <GroupHeading
-        title={t('time.when')}
-        summary={hasShortcuts ? words.dayAndTime(shown) : undefined}
-      />
+      <GroupHeading title={t('time.when')} summary={hasShortcuts ? when : undefined} />
       <View style={styles.controls}>
-        {hasShortcuts ? (
-          <ChipCloud>
-            <Chip
-              text={t('time.now')}
-              isSelected={value === null}
-              onPress={() => handleShortcut(0)}
-            />
-            {SHORTCUTS.map((ago) => (
+        <ChipCloud>
+          {hasShortcuts &&
+            SHORTCUTS.map((ago) => (
               <Chip
                 key={ago}
-                text={t('time.ago', { span: words.span(ago) })}
-                isSelected={ago === chosenAgo}
+                text={ago === 0 ? t('time.now') : t('time.ago', { span: words.span(ago) })}
+                isSelected={ago === 0 ? value === null : ago === chosenAgo}
                 onPress={() => handleShortcut(ago)}
               />
             ))}
-            <Chip
-              icon="time-outline"
-              text={t('time.pick')}
-              label={t('time.pickLabel')}
-              onPress={handlePick}
-            />
-          </ChipCloud>
-        ) : (
-          <ChipCloud>
-            <Chip
-              icon="time-outline"
-              text={words.dayAndTime(shown)}
-              label={`${t('time.pickLabel')}, ${words.dayAndTime(shown)}`}
-              onPress={handlePick}
-            />
-          </ChipCloud>
-        )}
+          <Chip
+            icon="time-outline"
+            text={hasShortcuts ? t('time.pick') : when}
+            label={`${t('time.pickLabel')}, ${when}`}
+            onPress={handlePick}
+          />
+        </ChipCloud>
         {isPicking && (
           <WallTimePicker
             label={t('time.dateAndTime')}
