@@ -1,0 +1,45 @@
+import { count, eq, sql } from 'drizzle-orm';
+import { rankFoods, type EatenFood, type RankedFood } from '@/domain/foods/ranking';
+import type { Day, Instant } from '@/domain/time';
+import type { Diary } from '../Diary';
+import { oncePerRevision } from '../oncePerRevision';
+import { mealFoods, meals } from '../schema';
+import { readKnownFoods } from './knownFoods';
+import { readRecentEating } from './recentEating';
+
+export interface LoggedFood extends EatenFood {
+  /** In the whole diary. */
+  mealCount: number;
+  /** How many of those meals are drink entries. */
+  drinkCount: number;
+  lastDay: Day;
+}
+
+/** Every food that a meal holds. It takes one pass over the whole diary. */
+export const readLoggedFoods = oncePerRevision((diary): LoggedFood[] => {
+  const rows = diary.db
+    .select({
+      id: mealFoods.foodId,
+      mealCount: count(),
+      drinkCount: sql<number>`sum(${meals.isDrink})`,
+      lastEatenAt: sql<Instant>`max(${meals.eatenAt})`,
+      lastDay: sql<Day>`max(${meals.day})`,
+    })
+    .from(mealFoods)
+    .innerJoin(meals, eq(meals.id, mealFoods.mealId))
+    .groupBy(mealFoods.foodId)
+    .all();
+  const totalsById = new Map(rows.map((row) => [row.id, row]));
+  return readKnownFoods(diary).flatMap((food) => {
+    const totals = totalsById.get(food.id);
+    return totals ? { ...food, ...totals } : [];
+  });
+});
+
+export const readRankedFoods = oncePerRevision((diary): RankedFood<LoggedFood>[] =>
+  rankFoods({ meals: readRecentEating(diary).meals, foods: readLoggedFoods(diary) }),
+);
+
+export function readLoggedFood(diary: Diary, id: string): LoggedFood | undefined {
+  return readLoggedFoods(diary).find((food) => food.id === id);
+}
