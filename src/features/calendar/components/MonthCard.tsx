@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { HabitDay } from '@/domain/habit/habitDays';
+import { monthAround, plusMonths } from '@/domain/month';
+import type { Day } from '@/domain/time';
+import { dayInPattern } from '@/i18n/timeWords';
+import { Card } from '@/shared/atoms/Card';
+import { GlyphButton } from '@/shared/atoms/GlyphButton';
+import { Text } from '@/shared/atoms/Text';
+import { useServices } from '@/shared/providers/ServicesContext';
+import { useLanguage } from '@/shared/store/ambient';
+import { space } from '@/shared/theme/tokens';
+import { MonthGrid } from './MonthGrid';
+import { MonthLegend } from './MonthLegend';
+
+/** How far a finger goes before it counts as a swipe or as a scroll of the page. */
+const SWIPE_START = 16;
+const SHORTEST_SWIPE = 32;
+
+interface MonthCardProps {
+  /** Every day of the open day's month. */
+  days: HabitDay[];
+  openDay: Day;
+  /** The months end with this day's. */
+  lastDay: Day;
+  onOpen: (day: Day) => void;
+}
+
+export function MonthCard({ days, openDay, lastDay, onOpen }: MonthCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { feedback } = useServices();
+  const language = useLanguage();
+  const isLastMonth = monthAround(openDay).last >= lastDay;
+  const monthName = (day: Day): string => dayInPattern(day, t('calendar.monthPattern'), language);
+
+  function turn(months: 1 | -1): void {
+    const sameDate = plusMonths(openDay, months);
+    onOpen(sameDate > lastDay ? lastDay : sameDate);
+    feedback.announce(monthName(sameDate));
+  }
+
+  const swipe = Gesture.Pan()
+    .withTestId('month swipe')
+    .runOnJS(true)
+    .activeOffsetX([-SWIPE_START, SWIPE_START])
+    .failOffsetY([-SWIPE_START, SWIPE_START])
+    .onEnd(({ translationX }) => {
+      if (translationX > SHORTEST_SWIPE) turn(-1);
+      if (translationX < -SHORTEST_SWIPE && !isLastMonth) turn(1);
+    });
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.head}>
+        <GlyphButton
+          icon="chevron-back"
+          label={t('calendar.previousMonth')}
+          onPress={() => turn(-1)}
+        />
+        <Text role="heading" size="body" isStrong style={styles.month}>
+          {monthName(openDay)}
+        </Text>
+        <GlyphButton
+          icon="chevron-forward"
+          label={t('calendar.nextMonth')}
+          isDisabled={isLastMonth}
+          onPress={() => turn(1)}
+        />
+      </View>
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <View collapsable={false}>
+          <MonthGrid days={days} openDay={openDay} lastDay={lastDay} onOpen={onOpen} />
+        </View>
+      </GestureDetector>
+      <MonthLegend />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Narrow sides leave the seven days as wide as a thumb.
+  card: { paddingTop: space.xs, paddingHorizontal: space.sm, paddingBottom: space.md, gap: 0 },
+  head: { flexDirection: 'row', alignItems: 'center' },
+  month: { flex: 1, textAlign: 'center' },
+});
