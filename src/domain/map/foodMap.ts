@@ -39,7 +39,7 @@ export interface FoodStat extends Tally {
 }
 
 export interface FoodMap {
-  overall: Tally;
+  overall: Tally & { hard: number };
   /** Every food by its id, also those that nothing has followed yet. */
   stats: Map<string, FoodStat>;
 }
@@ -60,7 +60,8 @@ export function buildFoodMap(
     for (const id of foodIds) mealsByFood.get(id)?.push(meal);
   }
 
-  const overall = tally(followers);
+  const hard = followers.filter((follower) => bandOf(follower.bristol) === 'hard').length;
+  const overall = { ...tally(followers), hard };
   const stats = foods.map((food) => statOf(food, mealsByFood.get(food.id) ?? [], overall));
   return { overall, stats: new Map(stats.map((stat) => [stat.food.id, stat])) };
 }

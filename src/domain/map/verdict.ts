@@ -13,6 +13,10 @@ export function looseRate({ followed, loose }: Tally): number {
   return followed === 0 ? 0 : loose / followed;
 }
 
+export function loosePercent(tally: Tally): number {
+  return Math.round(100 * looseRate(tally));
+}
+
 /**
  * A food stands out when its loose rate is 0.15 (3/20) or more from the average. Both sides are
  * multiplied out to whole numbers, because floating point gets the exact ties wrong.
@@ -27,7 +31,9 @@ export function verdictOf(food: Tally, overall: Tally): Verdict {
 
 /** Loose movements beyond what the user's average would give for this many. */
 export function extraLoose(distinct: Tally, overall: Tally): number {
-  return distinct.loose - distinct.followed * looseRate(overall);
+  if (overall.followed === 0) return 0;
+  // Dividing last keeps a whole number whole.
+  return distinct.loose - (distinct.followed * overall.loose) / overall.followed;
 }
 
 /** `distinct` counts each follower once: three meals before one bad morning are one observation. */

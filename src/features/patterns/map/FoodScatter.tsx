@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { labelDots } from '@/domain/map/dotLabels';
+import type { FoodStat } from '@/domain/map/foodMap';
+import { dotsUnder, scatterOf } from '@/domain/map/scatter';
+import { loosePercent, looseRate, type Tally } from '@/domain/map/verdict';
+import { Text } from '@/shared/atoms/Text';
+import { GUTTER, space, TOUCH_SIZE } from '@/shared/theme/tokens';
+import { PLOT_MARGIN, ScatterAxes } from './ScatterAxes';
+import { ScatterDot } from './ScatterDot';
+
+const PLOT_HEIGHT = 260;
+
+/** The page's gutter and the card's padding, on both sides. */
+const ROOM_AROUND = 2 * (GUTTER + space.lg);
+
+interface FoodScatterProps {
+  /** In the List's order, which is also the order in which labels get room. */
+  stats: FoodStat[];
+  overall: Tally;
+  onTouch: (stats: FoodStat[]) => void;
+}
+
+export function FoodScatter({ stats, overall, onTouch }: FoodScatterProps): ReactElement {
+  const { t } = useTranslation();
+  const width = useWindowDimensions().width - ROOM_AROUND - PLOT_MARGIN.left - PLOT_MARGIN.right;
+  const plot = { width, height: PLOT_HEIGHT };
+  const { dots, ticks } = scatterOf(stats, plot);
+  const averageLine = { left: width * looseRate(overall), top: 0, width: 1, height: PLOT_HEIGHT };
+
+  return (
+    <View>
+      <View
+        accessible
+        role="img"
+        aria-label={t('map.chart.summary', { percent: loosePercent(overall) })}
+      >
+        <ScatterAxes plot={plot} ticks={ticks} overall={overall} />
+      </View>
+      {/* Reversed, so that the foods at the top of the List lie on top. */}
+      {[...dots].reverse().map((dot) => (
+        <ScatterDot
+          key={dot.stat.food.id}
+          dot={dot}
+          onPress={() => onTouch(dotsUnder(dot, dots, TOUCH_SIZE).map(({ stat }) => stat))}
+        />
+      ))}
+      <View aria-hidden style={styles.labels}>
+        {labelDots(dots, plot, [averageLine]).map(({ dot, box, align }) => (
+          <Text
+            key={dot.stat.food.id}
+            size="small"
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={[styles.label, box, { textAlign: align }]}
+          >
+            {dot.stat.food.name}
+          </Text>
+        ))}
+      </View>
+      <Text size="small" tone="muted" style={styles.caption}>
+        {t('map.chart.axes')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  labels: { position: 'absolute', ...PLOT_MARGIN, pointerEvents: 'none' },
+  label: { position: 'absolute' },
+  caption: { paddingTop: space.xs, textAlign: 'center' },
+});
