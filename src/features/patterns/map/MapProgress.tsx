@@ -6,6 +6,7 @@ import { CHART_MINIMUM, LIST_MINIMUM, type FoodMap } from '@/domain/map/foodMap'
 import { nearestFoods } from '@/domain/map/mapViews';
 import { ProgressBar } from '@/shared/atoms/ProgressBar';
 import { BlankSlate } from '@/shared/components/page/BlankSlate';
+import { space } from '@/shared/theme/tokens';
 
 const MEALS_NEEDED = { list: LIST_MINIMUM, chart: CHART_MINIMUM };
 
