@@ -8,3 +8,11 @@ export interface Photo {
   lat: number | null;
   lng: number | null;
 }
+
+/** For one entry. */
+export const PHOTO_LIMIT = 4;
+
+/** A photo that says nothing of where it was taken. */
+export function barePhoto(id: string, takenAt: Instant | null): Photo {
+  return { id, fileName: `${id}.jpg`, takenAt, lat: null, lng: null };
+}

@@ -6,6 +6,7 @@ import { Text } from '../../atoms/Text';
 import { themedStyles } from '../../theme/themed';
 import { radius, space } from '../../theme/tokens';
 import { TYPE_COLOURS } from '../../theme/typeColours';
+import { StoredPicture } from '../photos/StoredPicture';
 
 interface MealRingProps {
   meal: MealWithFollower;
@@ -14,6 +15,7 @@ interface MealRingProps {
 /** The meal is never tinted: its ring and arrow take the colour of what followed. */
 export function MealRing({ meal }: MealRingProps): ReactElement {
   const styles = useStyles();
+  const photo = meal.photos.at(0);
   const type = meal.follower?.bristol;
   const colours = type && TYPE_COLOURS[type];
 
@@ -21,6 +23,7 @@ export function MealRing({ meal }: MealRingProps): ReactElement {
     <View style={[styles.ring, colours && { borderColor: colours.fill }]}>
       <View style={styles.inside}>
         <Icon name={meal.isDrink ? 'cafe-outline' : 'restaurant-outline'} size={18} tone="muted" />
+        {photo && <StoredPicture photo={photo} />}
       </View>
       {colours && (
         <View style={[styles.arrow, { backgroundColor: colours.fill }]}>
