@@ -25,6 +25,11 @@ export function isBristolType(value: unknown): value is BristolType {
   return BRISTOL_TYPES.some((type) => type === value);
 }
 
+/** Only the digit itself names a type: "4.5", "06" and "six" do not. */
+export function typeFromText(text: string): BristolType | undefined {
+  return BRISTOL_TYPES.find((type) => String(type) === text.trim());
+}
+
 export function consistencyOf(type: BristolType): Consistency {
   return SCALE[type].consistency;
 }

@@ -23,6 +23,9 @@ export type SymptomKey = (typeof SYMPTOM_KEYS)[number];
 
 export const UNDO_WINDOW = 5 * MINUTE;
 
+export const NOTE_LIMIT = 2000;
+export const TYPED_SYMPTOM_LIMIT = 80;
+
 export interface Movement {
   id: string;
   at: Instant;

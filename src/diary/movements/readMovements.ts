@@ -1,10 +1,12 @@
-import { desc, eq, type SQL } from 'drizzle-orm';
-import type { Movement } from '@/domain/movement';
-import type { Day, Period } from '@/domain/time';
+import { between, desc, eq, ne, type SQL } from 'drizzle-orm';
+import { UNDO_WINDOW, type Movement } from '@/domain/movement';
+import type { Day, Instant, Period } from '@/domain/time';
 import { inPeriod, onPageBefore } from '../days';
 import type { Diary } from '../Diary';
 import { readPhotosOf } from '../photos/entryPhotos';
 import { movements } from '../schema';
+
+const ENTRIES_TO_RECALL = 200;
 
 /** Whole movements, the latest day first and the newest first within it. */
 export function readMovementsWhere(diary: Diary, where: SQL | undefined): Movement[] {
@@ -29,4 +31,22 @@ export function readMovementsIn(diary: Diary, period: Period): Movement[] {
 
 export function readMovementPage(diary: Diary, before: Day | undefined): Movement[] {
   return readMovementsWhere(diary, onPageBefore(diary, movements, before));
+}
+
+/** The newest movement that can still be undone. */
+export function readUndoable(diary: Diary, now: Instant): Movement | undefined {
+  const aroundNow = between(movements.at, now - UNDO_WINDOW, now + UNDO_WINDOW);
+  return readMovementsWhere(diary, aroundNow).find((movement) => now < movement.undoUntil);
+}
+
+/** The symptoms of the latest entries that have any, the last used first. */
+export function readRecentSymptoms(diary: Diary): string[] {
+  const entries = diary.db
+    .select({ symptoms: movements.symptoms })
+    .from(movements)
+    .where(ne(movements.symptoms, []))
+    .orderBy(desc(movements.at))
+    .limit(ENTRIES_TO_RECALL)
+    .all();
+  return [...new Set(entries.flatMap((entry) => entry.symptoms))];
 }

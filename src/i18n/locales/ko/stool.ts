@@ -1,3 +1,61 @@
 import type { stool as english } from '../en/stool';
 
-export const stool: typeof english = {};
+export const stool: typeof english = {
+  oneTap: '누르면 바로 기록돼요.',
+  earlier: '지난 배변',
+  earlierLabel: '지난 배변 추가',
+  movements_one: '배변 {{count}}회',
+  movements_other: '배변 {{count}}회',
+  badLink: '링크의 유형이 1~7이 아니어서 저장하지 않았어요. 유형을 눌러 기록해 주세요.',
+  empty: {
+    title: '아직 배변 기록이 없어요',
+    hint: '가장 비슷한 모양을 눌러 보세요. 색깔, 증상, 사진은 나중에 더해도 돼요.',
+    action: '7가지 유형 보기',
+  },
+  guide: {
+    title: '유형 안내',
+    subtitle: '가장 비슷한 것을 누르면 바로 기록돼요.',
+    about: '병원에서도 쓰는 브리스톨 대변 척도예요. 똑같지 않아도 괜찮아요.',
+  },
+  toast: {
+    logged: '{{consistency}}, {{time}} 기록',
+    spoken: '{{type}}, 기록했어요',
+    details: '자세히',
+    undo: '실행 취소',
+    removed: '{{type}}, 기록을 지웠어요',
+  },
+  details: {
+    newTitle: '새 배변 기록',
+    newSubtitle: '가장 비슷한 모양을 골라 주세요',
+    noType: '1~7형 중 하나를 골라 주세요.',
+    notSaved: '아직 저장하지 않았어요. 확인할 항목: {{fields}}',
+    moreSymptoms: '더 보기',
+    moreSymptomsLabel: '증상 더 보기',
+    addSymptom: '이 증상 추가',
+    symptomTooLong: '증상은 80자까지 적을 수 있어요. 나머지는 메모에 적어 주세요.',
+    noteHint: '더 남길 내용 (선택)',
+    noteTooLong: '메모는 2,000자까지 적을 수 있어요.',
+    doctor: '검은색, 붉은색, 회백색 변이나 피가 보이면 미루지 말고 의사와 상담해 보세요.',
+  },
+  field: {
+    bristol: '대변 유형',
+    moment: '시간',
+    colour: '색깔',
+    symptoms: '증상',
+    typedSymptom: '다른 증상',
+    note: '메모',
+  },
+  before: {
+    title: '이전에 먹은 음식',
+    window: '직전 48시간',
+    gap: '{{span}} 전',
+    counts: '{{followed}}번 중 {{loose}}번 묽은 변',
+    none: '직전 48시간 동안 기록한 음식이 없어요.',
+  },
+  deleteQuestion: {
+    title: '이 배변 기록을 삭제할까요?',
+    message: '삭제하면 되돌릴 수 없어요.',
+    confirm: '삭제',
+    cancel: '취소',
+  },
+};

@@ -1,0 +1,66 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { FoodBefore } from '@/diary/movements/readFoodsBefore';
+import { Text } from '@/shared/atoms/Text';
+import { Touchable } from '@/shared/atoms/Touchable';
+import { StandingBadge } from '@/shared/components/map/StandingBadge';
+import { spokenRow } from '@/shared/components/rows/spokenRow';
+import { useTimeWords } from '@/shared/hooks/useTimeWords';
+import { space } from '@/shared/theme/tokens';
+
+export function FoodBeforeRow({ stat, gap }: FoodBefore): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { food, standing, evidence, loose, followed } = stat;
+  const before = t('stool.before.gap', { span: useTimeWords().span(gap) });
+  // "Often loose" alone blames innocent foods, so it always comes with what it rests on.
+  const grounds = evidence
+    ? [t('stool.before.counts', { loose, followed }), t(`verdict.evidence.${evidence}`)]
+    : [];
+
+  return (
+    <Touchable
+      label={spokenRow(food.name, before, t(`verdict.standing.${standing}`), ...grounds)}
+      style={styles.row}
+      onPress={() => router.navigate({ pathname: '/food/[id]', params: { id: food.id } })}
+    >
+      <View style={styles.line}>
+        <View style={styles.words}>
+          <Text isStrong style={styles.name}>
+            {food.name}
+          </Text>
+          <Text size="caption" tone="muted">
+            {before}
+          </Text>
+        </View>
+        <StandingBadge stat={stat} />
+      </View>
+      {evidence && (
+        <Text size="caption" tone="muted">
+          {grounds.join(' · ')}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
+  words: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.sm,
+  },
+  name: { flexShrink: 1 },
+});
