@@ -5,7 +5,7 @@ import { ALL_SCENES } from './allScenes';
 import { startPreview } from './preview';
 import { openPhone, PHONES, play, resize } from './stage';
 
-const SETTLE_FRAMES = 8;
+const SETTLE_FRAMES = 5;
 
 /** Reanimated remarks on the setting that keeps the pictures still. */
 const REDUCED_MOTION_NOTE = 'Reduced motion setting is enabled';
@@ -43,6 +43,7 @@ async function main(): Promise<void> {
 async function takePictures(page: Page, name: string): Promise<void> {
   for (const phone of PHONES) {
     await resize(page, phone);
+    await settle(page);
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
       await settle(page);

@@ -21,15 +21,11 @@ export interface DotLabel {
 }
 
 /**
- * Gives each dot in turn the first place beside it that touches no dot, no other label and nothing
- * in `keptClear`. A dot with no such place gets no label.
+ * Gives each dot in turn the first place beside it that touches no dot and no other label.
+ * A dot with no such place gets no label.
  */
-export function labelDots(
-  dots: readonly FoodDot[],
-  plot: PlotSize,
-  keptClear: readonly Box[],
-): DotLabel[] {
-  const taken = [...keptClear, ...dots.map(boxOfDot)];
+export function labelDots(dots: readonly FoodDot[], plot: PlotSize): DotLabel[] {
+  const taken = dots.map(boxOfDot);
   const labels: DotLabel[] = [];
   for (const dot of dots) {
     const label = placesBeside(dot).find(

@@ -10,16 +10,16 @@ it('places a food by its loose rate on a fixed scale of 0 to 100%', () => {
   expect(scatterOf([aStat('rice', 2, 8)], PLOT).dots[0].x).toBe(50);
 });
 
-it('counts meals up to a round number above the most eaten food', () => {
+it('doubles the meals from tick to tick, up to just above the most eaten food', () => {
   const { ticks } = scatterOf([aStat('rice', 2, 38)], PLOT);
 
-  expect(ticks.map((tick) => tick.meals)).toEqual([0, 10, 20, 30, 40]);
+  expect(ticks.map((tick) => tick.meals)).toEqual([5, 10, 20, 40]);
 });
 
 it('labels a dot at the right edge on its left', () => {
   const { dots } = scatterOf([aStat('rice', 5, 5)], PLOT);
 
-  expect(labelDots(dots, PLOT, [])).toMatchObject([{ align: 'right' }]);
+  expect(labelDots(dots, PLOT)).toMatchObject([{ align: 'right' }]);
 });
 
 it('offers only the dots that a finger could have meant', () => {
@@ -38,7 +38,7 @@ it('never lets two labels overlap', () => {
 
   fc.assert(
     fc.property(fc.array(stat, { minLength: 2, maxLength: 40 }), (stats) => {
-      const boxes = labelDots(scatterOf(stats, PLOT).dots, PLOT, []).map((label) => label.box);
+      const boxes = labelDots(scatterOf(stats, PLOT).dots, PLOT).map((label) => label.box);
 
       expect(boxes.filter((a) => boxes.some((b) => a !== b && doOverlap(a, b)))).toEqual([]);
     }),

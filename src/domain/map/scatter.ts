@@ -1,9 +1,10 @@
-import type { FoodStat } from './foodMap';
+import { CHART_MINIMUM, type FoodStat } from './foodMap';
 import { looseRate } from './verdict';
 
 export const DOT_RADIUS = 6;
 
-const MOST_TICKS = 5;
+/** Under the lowest tick, for the labels of the dots that lie on it. */
+const FLOOR_ROOM = 12;
 
 export interface PlotSize {
   width: number;
@@ -22,28 +23,21 @@ export interface Scatter {
   ticks: { meals: number; y: number }[];
 }
 
-/** Across is the loose rate, always from 0 to 100%. Up is the number of followed meals. */
+/**
+ * Across is the loose rate, always from 0 to 100%. Up is the number of followed meals, which doubles
+ * from tick to tick: on an even scale one daily staple would press every other food onto the floor.
+ */
 export function scatterOf(stats: readonly FoodStat[], { width, height }: PlotSize): Scatter {
-  const most = stats.reduce((largest, stat) => Math.max(largest, stat.followed), 0);
-  const step = tickStep(most);
-  const tickCount = Math.floor(most / step) + 1;
-  const yOf = (meals: number): number => height * (1 - meals / (tickCount * step));
+  const doublingsTo = (meals: number): number => Math.log2(meals / CHART_MINIMUM);
+  const most = stats.reduce((largest, stat) => Math.max(largest, stat.followed), CHART_MINIMUM);
+  const top = Math.floor(doublingsTo(most)) + 1;
+  const yOf = (meals: number): number => (height - FLOOR_ROOM) * (1 - doublingsTo(meals) / top);
+  const tickMeals = Array.from({ length: top + 1 }, (_, step) => CHART_MINIMUM * 2 ** step);
 
   return {
     dots: stats.map((stat) => ({ stat, x: width * looseRate(stat), y: yOf(stat.followed) })),
-    ticks: Array.from({ length: tickCount + 1 }, (_, index) => ({
-      meals: index * step,
-      y: yOf(index * step),
-    })),
+    ticks: tickMeals.map((meals) => ({ meals, y: yOf(meals) })),
   };
-}
-
-/** The smallest of 2, 5, 10, 20, 50… that gets past `most` in a few ticks. */
-function tickStep(most: number): number {
-  for (let scale = 1; ; scale *= 10) {
-    const step = [2, 5, 10].map((round) => round * scale).find((size) => size * MOST_TICKS > most);
-    if (step) return step;
-  }
 }
 
 /** Every dot that a finger inside this dot's square touch area could have meant. */

@@ -4,13 +4,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { labelDots } from '@/domain/map/dotLabels';
 import type { FoodStat } from '@/domain/map/foodMap';
 import { dotsUnder, scatterOf } from '@/domain/map/scatter';
-import { loosePercent, looseRate, type Tally } from '@/domain/map/verdict';
+import { loosePercent, type Tally } from '@/domain/map/verdict';
 import { Text } from '@/shared/atoms/Text';
 import { GUTTER, space, TOUCH_SIZE } from '@/shared/theme/tokens';
 import { PLOT_MARGIN, ScatterAxes } from './ScatterAxes';
 import { ScatterDot } from './ScatterDot';
 
-const PLOT_HEIGHT = 260;
+const PLOT_HEIGHT = 320;
 
 /** The page's gutter and the card's padding, on both sides. */
 const ROOM_AROUND = 2 * (GUTTER + space.lg);
@@ -27,7 +27,6 @@ export function FoodScatter({ stats, overall, onTouch }: FoodScatterProps): Reac
   const width = useWindowDimensions().width - ROOM_AROUND - PLOT_MARGIN.left - PLOT_MARGIN.right;
   const plot = { width, height: PLOT_HEIGHT };
   const { dots, ticks } = scatterOf(stats, plot);
-  const averageLine = { left: width * looseRate(overall), top: 0, width: 1, height: PLOT_HEIGHT };
 
   return (
     <View>
@@ -47,7 +46,7 @@ export function FoodScatter({ stats, overall, onTouch }: FoodScatterProps): Reac
         />
       ))}
       <View aria-hidden style={styles.labels}>
-        {labelDots(dots, plot, [averageLine]).map(({ dot, box, align }) => (
+        {labelDots(dots, plot).map(({ dot, box, align }) => (
           <Text
             key={dot.stat.food.id}
             size="small"

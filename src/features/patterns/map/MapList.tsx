@@ -1,24 +1,19 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { listedFoods, type FoodMap, type FoodStat } from '@/domain/map/foodMap';
+import { SectionList, View } from 'react-native';
+import { listedFoods, type FoodMap } from '@/domain/map/foodMap';
 import { listedByHard } from '@/domain/map/mapViews';
 import { loosePercent } from '@/domain/map/verdict';
 import { Card, CardSlice } from '@/shared/atoms/Card';
+import { Chip } from '@/shared/atoms/Chip';
 import { Footnote } from '@/shared/atoms/Footnote';
-import { Segments } from '@/shared/atoms/Segments';
 import { TypeAxis } from '@/shared/components/map/TypeAxis';
 import { LeadFigure } from '@/shared/components/page/LeadFigure';
+import { pageStyles } from '@/shared/components/page/PageScroll';
 import { themedStyles } from '@/shared/theme/themed';
-import { GUTTER, space } from '@/shared/theme/tokens';
+import { space } from '@/shared/theme/tokens';
 import { MapGuideButton } from './MapGuide';
 import { MapRow } from './MapRow';
-
-const ORDERS = ['loose', 'hard'] as const;
-
-/** The head is an item too, so that the axis after it can stick to the top. */
-type Item = 'head' | 'axis' | FoodStat | 'footnote';
 
 interface MapListProps {
   map: FoodMap;
@@ -28,69 +23,63 @@ interface MapListProps {
 export function MapList({ map, viewSwitch }: MapListProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [order, setOrder] = useState<(typeof ORDERS)[number]>('loose');
-  const stats = order === 'loose' ? listedFoods(map) : listedByHard(map);
-  const items: Item[] = ['head', 'axis', ...stats, 'footnote'];
+  const [isHardFirst, setIsHardFirst] = useState(false);
+  const stats = isHardFirst ? listedByHard(map) : listedFoods(map);
+  const order = isHardFirst ? t('map.order.hard') : t('map.order.loose');
 
-  const fixedItems = {
-    head: (
-      <>
-        <Card>
-          <LeadFigure
-            caption={t('map.average', { count: map.overall.followed })}
-            figure={`${loosePercent(map.overall)}%`}
-            unit={t('map.loose')}
-          >
-            {viewSwitch}
-          </LeadFigure>
-        </Card>
-        <View style={styles.controls}>
-          <Segments
-            isSmall
-            label={t('map.order.label')}
-            options={ORDERS}
-            value={order}
-            nameOf={(name) => t(`map.order.${name}`)}
-            onChange={setOrder}
-          />
-          <MapGuideButton />
-        </View>
-      </>
-    ),
-    axis: (
+  const head = (
+    <>
+      <Card>
+        <LeadFigure
+          caption={t('map.average', { count: map.overall.followed })}
+          figure={`${loosePercent(map.overall)}%`}
+          unit={t('map.loose')}
+        >
+          {viewSwitch}
+        </LeadFigure>
+      </Card>
+      <View style={styles.controls}>
+        <Chip
+          icon="swap-vertical"
+          text={order}
+          label={t('map.order.change', { order })}
+          onPress={() => setIsHardFirst(!isHardFirst)}
+        />
+        <MapGuideButton />
+      </View>
+    </>
+  );
+
+  return (
+    <SectionList
+      stickySectionHeadersEnabled
+      sections={[{ data: stats }]}
+      keyExtractor={(stat) => stat.food.id}
+      contentContainerStyle={pageStyles.content}
+      ListHeaderComponent={head}
+      renderSectionHeader={() => <AxisSlice />}
+      renderItem={({ item }) => <MapRow stat={item} isLast={item === stats.at(-1)} />}
+      ListFooterComponent={<Footnote>{t('common.timingNotCause')}</Footnote>}
+    />
+  );
+}
+
+/** The top of the card, which stays in view while the foods scroll under it. */
+function AxisSlice(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.behindAxis}>
       <CardSlice isFirst isLast={false}>
         <View style={styles.axis}>
           <TypeAxis />
         </View>
       </CardSlice>
-    ),
-    footnote: <Footnote>{t('common.timingNotCause')}</Footnote>,
-  };
-
-  return (
-    <FlashList
-      data={items}
-      keyExtractor={(item) => (typeof item === 'string' ? item : item.food.id)}
-      getItemType={(item) => (typeof item === 'string' ? item : 'food')}
-      stickyHeaderIndices={[items.indexOf('axis')]}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
-      renderItem={({ item }) => (
-        <View style={styles.item}>
-          {typeof item === 'string' ? (
-            fixedItems[item]
-          ) : (
-            <MapRow stat={item} isLast={item === stats.at(-1)} />
-          )}
-        </View>
-      )}
-    />
+    </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  content: { paddingBottom: space.xl },
-  item: { paddingHorizontal: GUTTER, backgroundColor: palette.page },
+  behindAxis: { backgroundColor: palette.page },
   controls: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -39,13 +39,7 @@ export function ScatterAxes({
       >
         {ticks.map(({ meals, y }) => (
           <Fragment key={meals}>
-            <Line
-              x1={0}
-              x2={width}
-              y1={y}
-              y2={y}
-              stroke={meals === 0 ? palette.outline : palette.hairline}
-            />
+            <Line x1={0} x2={width} y1={y} y2={y} stroke={palette.hairline} />
             <Text x={-left} y={y + space.xs}>
               {meals}
             </Text>
@@ -66,7 +60,7 @@ export function ScatterAxes({
           x2={averageX}
           y1={-space.xs}
           y2={height}
-          stroke={palette.ink}
+          stroke={palette.muted}
           strokeDasharray="4 4"
         />
         <Text x={labelX} y={-space.md} textAnchor="middle" fill={palette.ink}>

@@ -1,6 +1,6 @@
 export const map = {
   view: { label: 'Show the map as', list: 'List', chart: 'Chart' },
-  order: { label: 'Order', loose: 'Loose first', hard: 'Hard first' },
+  order: { change: '{{order}}. Change the order', loose: 'Loose first', hard: 'Hard first' },
   average_one: 'Your average, {{count}} meal',
   average_other: 'Your average, {{count}} meals',
   loose: 'loose',

@@ -2,7 +2,7 @@ import type { map as english } from '../en/map';
 
 export const map: typeof english = {
   view: { label: '보기 방식', list: '목록', chart: '차트' },
-  order: { label: '정렬', loose: '묽은 변 순', hard: '딱딱한 변 순' },
+  order: { change: '{{order}}. 정렬 바꾸기', loose: '묽은 변 순', hard: '딱딱한 변 순' },
   average_one: '내 평균 · 식사 {{count}}번',
   average_other: '내 평균 · 식사 {{count}}번',
   loose: '묽은 변',

@@ -39,6 +39,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.sm,
   },
-  words: { flexShrink: 1 },
+  words: { flexGrow: 1, flexBasis: 110 },
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
 });
