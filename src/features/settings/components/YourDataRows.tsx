@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/shared/atoms/Card';
 import { GroupHeading } from '@/shared/components/page/GroupHeading';
 import { MenuRow } from '@/shared/components/rows/MenuRow';
+import { useLastBackupWords } from '@/shared/hooks/useLastBackupWords';
 
 export function YourDataRows(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const lastBackup = useLastBackupWords();
 
   return (
     <>
@@ -17,6 +19,22 @@ export function YourDataRows(): ReactElement {
           icon="document-text-outline"
           title={t('settings.report')}
           onPress={() => router.navigate('/report')}
+        />
+        <MenuRow
+          icon="code-slash-outline"
+          title={t('backup.json.title')}
+          onPress={() => router.navigate('/export')}
+        />
+        <MenuRow
+          icon="archive-outline"
+          title={t('backup.zip.title')}
+          detail={lastBackup}
+          onPress={() => router.navigate('/backup')}
+        />
+        <MenuRow
+          icon="trash-outline"
+          title={t('backup.erase.title')}
+          onPress={() => router.navigate('/erase')}
         />
       </RowCard>
     </>

@@ -1,0 +1,28 @@
+import { useNavigation } from 'expo-router';
+import { CommonActions } from 'expo-router/react-navigation';
+import { useTranslation } from 'react-i18next';
+import { eraseEverything } from '@/diary/eraseEverything';
+import { useDiary } from '@/shared/providers/DiaryContext';
+import { useServices } from '@/shared/providers/ServicesContext';
+import { useOverlays } from '@/shared/store/overlays';
+
+/** Deletes everything, puts the app back as it was at its first launch, and tells what was left. */
+export function useEraseEverything(): () => Promise<void> {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const diary = useDiary();
+  const services = useServices();
+  const { notify, dismissNotice, closeMovement } = useOverlays((overlays) => overlays);
+
+  return async () => {
+    const erasing = eraseEverything(diary, services);
+    closeMovement();
+    dismissNotice();
+    // A route without a key is built anew, so no tab keeps a search or a picked day.
+    navigation.dispatch(CommonActions.reset({ index: 0, routes: [{ name: '(tabs)' }] }));
+
+    const parts = (await erasing).map((part) => t(`backup.erase.parts.${part}`));
+    if (parts.length > 0) notify(t('backup.erase.failed', { parts: parts.join(', ') }));
+    else services.feedback.announce(t('backup.erase.done'));
+  };
+}
