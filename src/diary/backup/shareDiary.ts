@@ -3,12 +3,7 @@ import { BackupError } from '@/domain/backup/BackupError';
 import type { ByteSink } from '@/domain/backup/bytes';
 import { photosIn } from '@/domain/backup/diaryCopy';
 import { diaryJsonPieces } from '@/domain/backup/diaryJsonPieces';
-import {
-  DIARY_FILE_NAME,
-  fileNameOfPhoto,
-  JSON_BYTE_LIMIT,
-  PHOTO_FOLDER,
-} from '@/domain/backup/format';
+import { DIARY_FILE_NAME, JSON_BYTE_LIMIT, PHOTO_FOLDER } from '@/domain/backup/format';
 import { zipWriter } from '@/domain/backup/zip/zipWriter';
 import { livedDay } from '@/domain/time';
 import type { OutgoingFile } from '@/services/FileExchange';
@@ -57,10 +52,10 @@ export async function shareAsZip(
     }
     json.close();
 
-    for (const { id, fileName } of photos) {
+    for (const { fileName } of photos) {
       const jpeg = await store.read(fileName).catch(() => undefined);
       if (jpeg) {
-        const file = zip.add(`${PHOTO_FOLDER}/${fileNameOfPhoto(id)}`);
+        const file = zip.add(`${PHOTO_FOLDER}/${fileName}`);
         file.append(jpeg);
         file.close();
       } else missingPhotos += 1;

@@ -3,12 +3,11 @@ import { FOOD_SOURCES, LOCALES } from '../food';
 import { MEAL_STATUSES, SLOTS } from '../meal';
 import { STOOL_COLOURS } from '../movement';
 import { foodKey } from '../parser/foodName';
-import type { Photo } from '../photo';
+import { barePhoto, type Photo } from '../photo';
 import { READING_SCOPES } from '../reading';
 import { LANGUAGE_CHOICES } from '../settings';
 import { DAY, isDay, MINUTE } from '../time';
 import type { DiaryCopy, FoodCopy, MealCopy, MovementCopy } from './diaryCopy';
-import { fileNameOfPhoto } from './format';
 import {
   amount,
   choiceOf,
@@ -39,7 +38,7 @@ const photoFields = recordOf({ id, takenAt: orNull(instant), lat: maybeAmount, l
 /** A file never chooses the name that its photo is written under. */
 function photo(value: unknown): Photo {
   const fields = photoFields(value);
-  return { ...fields, fileName: fileNameOfPhoto(fields.id) };
+  return { ...barePhoto(fields.id, fields.takenAt), ...fields };
 }
 
 const food = recordOf<FoodCopy>({

@@ -9,7 +9,3 @@ export const MEGABYTE = 1_000_000;
 /** The JSON is read whole, so it has to fit in a phone's memory. Photos are read one at a time. */
 export const JSON_BYTE_LIMIT = 128 * MEGABYTE;
 export const PHOTO_FILE_BYTE_LIMIT = 32 * MEGABYTE;
-
-export function fileNameOfPhoto(id: string): string {
-  return `${id}.jpg`;
-}

@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { CommonActions } from 'expo-router/react-navigation';
+import { StackActions } from 'expo-router/react-navigation';
 import { useTranslation } from 'react-i18next';
 import { eraseEverything } from '@/diary/eraseEverything';
 import { useDiary } from '@/shared/providers/DiaryContext';
@@ -18,8 +18,9 @@ export function useEraseEverything(): () => Promise<void> {
     const erasing = eraseEverything(diary, services);
     closeMovement();
     dismissNotice();
-    // A route without a key is built anew, so no tab keeps a search or a picked day.
-    navigation.dispatch(CommonActions.reset({ index: 0, routes: [{ name: '(tabs)' }] }));
+    navigation.dispatch(StackActions.popToTop());
+    // New tabs take the place of the old ones, so that none keeps a search or a picked day.
+    navigation.dispatch(StackActions.replace('(tabs)'));
 
     const parts = (await erasing).map((part) => t(`backup.erase.parts.${part}`));
     if (parts.length > 0) notify(t('backup.erase.failed', { parts: parts.join(', ') }));
