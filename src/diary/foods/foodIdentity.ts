@@ -14,20 +14,18 @@ export function findFoodId({ db }: Diary, name: string): string | undefined {
   return byName.unionAll(byAlias).all().at(0)?.id;
 }
 
+/** All that follows from a food's tidy name. */
+export function namedColumns(name: string): Omit<typeof foods.$inferInsert, 'id'> {
+  return { name, key: foodKey(name), locale: localeOf(name), isGeneric: isGenericFood(name) };
+}
+
 /** `name` is already tidy. Call it inside a write. */
 export function findOrAddFood(diary: Diary, name: string): string {
   const knownId = findFoodId(diary, name);
   if (knownId) return knownId;
 
   const id = diary.newId();
-  const food = {
-    id,
-    name,
-    key: foodKey(name),
-    locale: localeOf(name),
-    isGeneric: isGenericFood(name),
-  };
-  diary.db.insert(foods).values(food).run();
+  diary.db.insert(foods).values({ id, ...namedColumns(name) }).run();
   return id;
 }
 

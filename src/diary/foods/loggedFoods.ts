@@ -1,5 +1,7 @@
 import { count, eq, sql } from 'drizzle-orm';
 import { rankFoods, type EatenFood, type RankedFood } from '@/domain/foods/ranking';
+import type { Findable } from '@/domain/foods/search';
+import { spellingsOf } from '@/domain/foods/typedPattern';
 import type { Day, Instant } from '@/domain/time';
 import type { Diary } from '../Diary';
 import { oncePerRevision } from '../oncePerRevision';
@@ -14,6 +16,8 @@ export interface LoggedFood extends EatenFood {
   drinkCount: number;
   lastDay: Day;
 }
+
+export type ListedFood = RankedFood<LoggedFood> & Findable;
 
 /** Every food that a meal holds. It takes one pass over the whole diary. */
 export const readLoggedFoods = oncePerRevision((diary): LoggedFood[] => {
@@ -36,9 +40,11 @@ export const readLoggedFoods = oncePerRevision((diary): LoggedFood[] => {
   });
 });
 
-export const readRankedFoods = oncePerRevision((diary): RankedFood<LoggedFood>[] =>
-  rankFoods({ meals: readRecentEating(diary).meals, foods: readLoggedFoods(diary) }),
-);
+/** Every food, in the order of the frequent ones. */
+export const readListedFoods = oncePerRevision((diary): ListedFood[] => {
+  const eating = { meals: readRecentEating(diary).meals, foods: readLoggedFoods(diary) };
+  return rankFoods(eating).map((ranked) => ({ ...ranked, words: spellingsOf(ranked.food) }));
+});
 
 export function readLoggedFood(diary: Diary, id: string): LoggedFood | undefined {
   return readLoggedFoods(diary).find((food) => food.id === id);

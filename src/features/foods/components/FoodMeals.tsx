@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LoggedFood } from '@/diary/foods/loggedFoods';
-import { readFoodMealPage } from '@/diary/meals/mealsOfFoods';
+import { readFoodMealPage } from '@/diary/meals/readFoodMeals';
 import { readFoodMap } from '@/diary/patterns/readFoodMap';
 import { CardSlice } from '@/shared/atoms/Card';
 import { Footnote } from '@/shared/atoms/Footnote';

@@ -1,0 +1,62 @@
+import { distinctBy } from '../collections';
+import type { Slot } from '../meal';
+import { isOfferable, rankFoods, type EatenFood, type Eating, type RankedFood } from './ranking';
+import { folded, spellingsOf, typedPattern, wordStartOf } from './typedPattern';
+
+export const SUGGESTION_COUNT = 8;
+
+// Whole numbers, so that equal sums tie exactly. `npm run bench:foods` measures a change.
+const SAME_SLOT_WEIGHT = 10;
+const CHOSEN_FOOD_WEIGHT = 30;
+
+/** How many of the last words typed can be the start of one name. */
+const LONGEST_NAME_WORDS = 4;
+const WORD = /\p{L}[\p{L}\p{M}'’]*/gu;
+const ENDS_IN_A_LETTER = /[\p{L}\p{M}]$/u;
+
+/** The meal that is being written. */
+export interface Occasion {
+  slot: Slot;
+  chosenIds: readonly string[];
+}
+
+export interface Completion {
+  food: EatenFood;
+  /** Where the words that it finishes begin. */
+  start: number;
+}
+
+/** The foods most likely to be added next. */
+export function likelyFoods(eating: Eating, occasion: Occasion): EatenFood[] {
+  return rankFor(eating, occasion)
+    .filter(({ food, count }) => count > 0 && isOfferable(food))
+    .slice(0, SUGGESTION_COUNT)
+    .map(({ food }) => food);
+}
+
+/** The foods that finish the end of `text`. For "green t", green tea comes before toast. */
+export function completionsOf(text: string, eating: Eating, occasion: Occasion): Completion[] {
+  if (!ENDS_IN_A_LETTER.test(text)) return [];
+
+  const foods = rankFor(eating, occasion).map(({ food }) => ({ food, words: spellingsOf(food) }));
+  const starts = [...text.matchAll(WORD)].slice(-LONGEST_NAME_WORDS).map((word) => word.index);
+  const completions = starts.flatMap((start) => {
+    const typed = folded(text.slice(start));
+    const nameStart = new RegExp(`^${typedPattern(typed)}`, 'm');
+    return [nameStart, wordStartOf(typed)]
+      .flatMap((pattern) => foods.filter(({ words }) => pattern.test(words)))
+      .map(({ food }) => ({ food, start }));
+  });
+  return distinctBy(completions, ({ food }) => food.id).slice(0, SUGGESTION_COUNT);
+}
+
+/** A past meal counts for more the more it is like this one. */
+function rankFor(eating: Eating, { slot, chosenIds }: Occasion): RankedFood[] {
+  const chosen = new Set(chosenIds);
+  return rankFoods(
+    eating,
+    (meal) =>
+      (meal.slot === slot ? SAME_SLOT_WEIGHT : 1) *
+      (meal.foodIds.some((id) => chosen.has(id)) ? CHOSEN_FOOD_WEIGHT : 1),
+  ).filter(({ food }) => !chosen.has(food.id));
+}

@@ -1,0 +1,57 @@
+import { distinctBy } from '../collections';
+import type { MealInput } from '../meal';
+import { completionsOf, likelyFoods, SUGGESTION_COUNT } from './likelyFoods';
+import type { Eating } from './ranking';
+import { folded } from './typedPattern';
+
+const STARTS_WITH_A_LETTER = /^\p{L}/u;
+
+export interface TextRange {
+  start: number;
+  end: number;
+}
+
+export interface Suggestion {
+  name: string;
+  /** The half-typed words that it takes the place of. Without them, it is one more food. */
+  replaces?: TextRange;
+}
+
+export interface Writing extends Pick<MealInput, 'text' | 'slot' | 'foods' | 'removedFoods'> {
+  /** Where the last keystroke left the cursor. Undefined when nothing is being typed. */
+  cursor: number | undefined;
+}
+
+/** The editor's chips: completions of a half-typed word, and otherwise the likeliest next foods. */
+export function suggestionsFor(writing: Writing, eating: Eating): Suggestion[] {
+  const { text, slot, cursor = 0 } = writing;
+  const chosen = eating.foods.filter(({ name }) => writing.foods.some((own) => own.name === name));
+  const occasion = { slot, chosenIds: chosen.map((food) => food.id) };
+
+  const typed = STARTS_WITH_A_LETTER.test(text.slice(cursor)) ? '' : text.slice(0, cursor);
+  const completions = completionsOf(typed, eating, occasion).map(({ food, start }) => ({
+    name: food.name,
+    replaces: { start, end: cursor },
+  }));
+  // "chicken" may be the whole food or the start of chicken soup, so it gets both kinds.
+  const isWholeFood = chosen.some(({ name }) => typed.toLowerCase().endsWith(name));
+  if (completions.length > 0 && !isWholeFood) return completions;
+
+  // Neither a removed chip nor the butter of "no butter" is offered back.
+  const said = ` ${folded(text).replace(/[\s,.]+/g, ' ')} `;
+  const foods = eating.foods.filter(
+    ({ name }) => !writing.removedFoods.includes(name) && !said.includes(` ${name} `),
+  );
+  const additions = likelyFoods({ ...eating, foods }, occasion).map(({ name }) => ({ name }));
+  return distinctBy([...completions, ...additions], ({ name }) => name).slice(0, SUGGESTION_COUNT);
+}
+
+/** Where an edit ended, which is where it left the cursor. */
+export function cursorAfterEdit(before: string, after: string): number {
+  const shorter = Math.min(before.length, after.length);
+  let head = 0;
+  while (head < shorter && before[head] === after[head]) head += 1;
+  let tail = 0;
+  while (head + tail < shorter && before.at(-1 - tail) === after.at(-1 - tail)) tail += 1;
+  return after.length - tail;
+}
