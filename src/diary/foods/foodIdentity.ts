@@ -25,7 +25,10 @@ export function findOrAddFood(diary: Diary, name: string): string {
   if (knownId) return knownId;
 
   const id = diary.newId();
-  diary.db.insert(foods).values({ id, ...namedColumns(name) }).run();
+  diary.db
+    .insert(foods)
+    .values({ id, ...namedColumns(name) })
+    .run();
   return id;
 }
 

@@ -13,10 +13,7 @@ export function renameFood(diary: Diary, id: string, typed: string): void {
   diary.write(() => {
     keepNameAsAlias(diary, id, id);
     db.delete(foodAliases).where(eq(foodAliases.key, named.key)).run();
-    db.update(foods)
-      .set(named)
-      .where(eq(foods.id, id))
-      .run();
+    db.update(foods).set(named).where(eq(foods.id, id)).run();
     clearRemovalsOf(diary, id);
   });
 }

@@ -7,7 +7,7 @@ export const SUGGESTION_COUNT = 8;
 
 // Whole numbers, so that equal sums tie exactly. `npm run bench:foods` measures a change.
 const SAME_SLOT_WEIGHT = 10;
-const CHOSEN_FOOD_WEIGHT = 30;
+const CHOSEN_FOOD_WEIGHT = 50;
 
 /** How many of the last words typed can be the start of one name. */
 const LONGEST_NAME_WORDS = 4;

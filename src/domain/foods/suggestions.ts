@@ -1,8 +1,8 @@
 import { distinctBy } from '../collections';
+import type { Food } from '../food';
 import type { MealInput } from '../meal';
 import { completionsOf, likelyFoods, SUGGESTION_COUNT } from './likelyFoods';
-import type { Eating } from './ranking';
-import { folded } from './typedPattern';
+import type { EatenFood, Eating } from './ranking';
 
 const STARTS_WITH_A_LETTER = /^\p{L}/u;
 
@@ -29,21 +29,25 @@ export function suggestionsFor(writing: Writing, eating: Eating): Suggestion[] {
   const occasion = { slot, chosenIds: chosen.map((food) => food.id) };
 
   const typed = STARTS_WITH_A_LETTER.test(text.slice(cursor)) ? '' : text.slice(0, cursor);
-  const completions = completionsOf(typed, eating, occasion).map(({ food, start }) => ({
-    name: food.name,
-    replaces: { start, end: cursor },
-  }));
+  const isSpeltOut = ({ name }: Food): boolean => ` ${typed.toLowerCase()}`.endsWith(` ${name}`);
+  const completions = completionsOf(typed, eating, occasion)
+    .filter(({ food }) => !isSpeltOut(food))
+    .map(({ food, start }) => ({ name: food.name, replaces: { start, end: cursor } }));
   // "chicken" may be the whole food or the start of chicken soup, so it gets both kinds.
-  const isWholeFood = chosen.some(({ name }) => typed.toLowerCase().endsWith(name));
-  if (completions.length > 0 && !isWholeFood) return completions;
+  if (completions.length > 0 && !chosen.some(isSpeltOut)) return completions;
 
-  // Neither a removed chip nor the butter of "no butter" is offered back.
-  const said = ` ${folded(text).replace(/[\s,.]+/g, ' ')} `;
-  const foods = eating.foods.filter(
-    ({ name }) => !writing.removedFoods.includes(name) && !said.includes(` ${name} `),
-  );
+  const foods = withoutRefused(eating.foods, writing);
   const additions = likelyFoods({ ...eating, foods }, occasion).map(({ name }) => ({ name }));
   return distinctBy([...completions, ...additions], ({ name }) => name).slice(0, SUGGESTION_COUNT);
+}
+
+/** Neither a removed chip nor the butter of "no butter" is offered back. */
+function withoutRefused(foods: readonly EatenFood[], writing: Writing): EatenFood[] {
+  const text = ` ${writing.text.toLowerCase()}`;
+  const uneaten = writing.foods.reduce((rest, { name }) => rest.replace(name, ' '), text);
+  return foods.filter(
+    ({ name }) => !writing.removedFoods.includes(name) && !uneaten.includes(` ${name}`),
+  );
 }
 
 /** Where an edit ended, which is where it left the cursor. */

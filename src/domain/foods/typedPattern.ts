@@ -9,14 +9,19 @@ import { keyOfTidyName, plainText, withoutAccents } from '../parser/plainText';
 import type { EatenFood } from './ranking';
 
 const LAST_SYLLABLE = /[가-힣]$/;
-const LOOSE_CONSONANTS = /[ㄱ-ㅎ]+/g;
+const LOOSE_CONSONANT = /[ㄱ-ㅎ]/g;
 /** The 천지인 keyboard shows these strokes while a vowel is being built. */
 const VOWEL_STROKES = /[\u119e\u11a2]/g;
 const REGEXP_SIGNS = /[\\^$.*+?()[\]{}|]/g;
 
 /** The form in which texts are compared: lower case, without accents or curly quotes. */
 export function folded(text: string): string {
-  return withoutAccents(plainText(text).toLowerCase()).replace(/[“”]/g, '"');
+  return (
+    withoutAccents(plainText(text).toLowerCase())
+      .replace(/[“”]/g, '"')
+      // A keyboard joins ㅂ and ㅅ into ㅄ, though the user means two syllables.
+      .replace(LOOSE_CONSONANT, (consonant) => disassemble(consonant))
+  );
 }
 
 /** A food's name and aliases, one a line, and each closed up too: "icecream", "김치찌개". */
@@ -32,8 +37,7 @@ export function typedPattern(typed: string): string {
     .replace(LAST_SYLLABLE, '')
     .replace(REGEXP_SIGNS, '\\$&')
     .replaceAll(' ', '[ -]?')
-    // A keyboard joins ㅂ and ㅅ into ㅄ, though the user means two syllables.
-    .replace(LOOSE_CONSONANTS, (run) => [...disassemble(run)].map(syllablesOn).join(''));
+    .replace(LOOSE_CONSONANT, syllablesOn);
   return LAST_SYLLABLE.test(text) ? finished + unfinishedSyllable(text.slice(-1)) : finished;
 }
 

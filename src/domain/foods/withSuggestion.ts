@@ -3,7 +3,8 @@ import type { MealDraft } from '../draft/mealDraft';
 import type { KnownFood } from '../parser/parseMeal';
 import type { Suggestion, TextRange } from './suggestions';
 
-const OPEN_ENDING = /(?:[,.;:!?+&]|\b(?:and|with|on|in|of|plus|an?|some)|\bw\/|[랑와과에]|하고|그리고)$/i;
+const OPEN_ENDING =
+  /(?:[,.;:!?+&]|\b(?:and|with|on|in|of|plus|an?|some)|\bw\/|[랑와과에]|하고|그리고)$/i;
 
 /** The draft after a tap on a suggestion, which is written into its text. */
 export function withSuggestion(

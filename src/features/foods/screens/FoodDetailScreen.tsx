@@ -6,6 +6,7 @@ import { BlankSlate } from '@/shared/components/page/BlankSlate';
 import { PushedPage } from '@/shared/components/page/PushedPage';
 import { useDiaryQuery } from '@/shared/hooks/useDiaryQuery';
 import { FoodMeals } from '../components/FoodMeals';
+import { FoodMenu } from '../components/FoodMenu';
 
 export default function FoodDetailScreen(): ReactElement {
   const { t } = useTranslation();
@@ -14,7 +15,7 @@ export default function FoodDetailScreen(): ReactElement {
 
   if (food) {
     return (
-      <PushedPage title={food.name}>
+      <PushedPage title={food.name} action={<FoodMenu food={food} />}>
         <FoodMeals key={food.id} food={food} />
       </PushedPage>
     );

@@ -1,26 +1,30 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { readMealPage } from '@/diary/meals/readMeals';
-import { useDiaryPages } from '@/shared/hooks/useDiaryPages';
+import { StyleSheet, View } from 'react-native';
+import type { MealWithFollower } from '@/domain/follower';
 import { GUTTER } from '@/shared/theme/tokens';
 import { mealListItems, type MealListItem } from '../mealListItems';
 import { ADD_BUTTON_CLEARANCE } from './AddMealButton';
 import { FirstMealPrompt } from './FirstMealPrompt';
+import { FrequentFoods } from './FrequentFoods';
 import { MealDayHeading } from './MealDayHeading';
 import { SittingCard } from './SittingCard';
 import { ToDescribeNotice } from './ToDescribeNotice';
 
-export function MealList(): ReactElement {
-  const { entries, readMore } = useDiaryPages(readMealPage);
+interface MealListProps {
+  meals: MealWithFollower[];
+  onEndReached: () => void;
+}
+
+export function MealList({ meals, onEndReached }: MealListProps): ReactElement {
   const list = useRef<FlashListRef<MealListItem>>(null);
   useScrollToTop(list);
 
   return (
     <FlashList
       ref={list}
-      data={mealListItems(entries)}
+      data={mealListItems(meals)}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}
       renderItem={({ item }) =>
@@ -33,9 +37,14 @@ export function MealList(): ReactElement {
       // Holding the old rows in place would leave a new meal above the top edge.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={ToDescribeNotice}
+      ListHeaderComponent={
+        <View>
+          <FrequentFoods />
+          <ToDescribeNotice />
+        </View>
+      }
       ListEmptyComponent={FirstMealPrompt}
-      onEndReached={readMore}
+      onEndReached={onEndReached}
     />
   );
 }

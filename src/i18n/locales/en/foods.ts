@@ -1,8 +1,7 @@
 export const foods = {
   all: 'All foods',
   order: { label: 'Order', frequency: 'Most eaten', name: 'By name' },
-  recentDays: 'Last {{days}} logged days',
-  earlier: 'Earlier',
+  group: { recent: 'Last {{days}} logged days', earlier: 'Earlier', whole: 'Whole diary' },
   foodCount_one: '{{count}} food',
   foodCount_other: '{{count}} foods',
   mealCount_one: '{{count}} meal',
@@ -47,7 +46,7 @@ export const foods = {
   merge: {
     title: 'Merge “{{name}}” into…',
     subtitle: 'Choose the name to keep',
-    noOther: 'There is no other food in your diary yet.',
+    noOther: 'There is no other food in your diary yet',
     question: {
       title: 'Merge “{{from}}” into “{{into}}”?',
       message:

@@ -3,8 +3,7 @@ import type { foods as english } from '../en/foods';
 export const foods: typeof english = {
   all: '모든 음식',
   order: { label: '정렬', frequency: '자주 먹은 순', name: '이름순' },
-  recentDays: '최근 기록한 {{days}}일',
-  earlier: '그 이전',
+  group: { recent: '최근 기록한 {{days}}일', earlier: '그 이전', whole: '전체 기록' },
   foodCount_one: '{{count}}가지',
   foodCount_other: '{{count}}가지',
   mealCount_one: '{{count}}번',
@@ -52,7 +51,7 @@ export const foods: typeof english = {
   merge: {
     title: '“{{name}}” 합치기',
     subtitle: '남길 이름을 골라 주세요',
-    noOther: '아직 합칠 다른 음식이 없어요.',
+    noOther: '아직 합칠 다른 음식이 없어요',
     question: {
       title: '“{{from}}” 기록을 “{{into}}” 기록에 합칠까요?',
       message:

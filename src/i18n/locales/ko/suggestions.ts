@@ -1,3 +1,23 @@
 import type { suggestions as english } from '../en/suggestions';
 
-export const suggestions: typeof english = {};
+export const suggestions: typeof english = {
+  inSlot: {
+    breakfast: '아침에 자주 먹은 음식',
+    lunch: '점심에 자주 먹은 음식',
+    dinner: '저녁에 자주 먹은 음식',
+    snack: '간식으로 자주 먹은 음식',
+  },
+  withThis: '자주 함께 먹은 음식',
+  completions: '기록한 적 있는 음식',
+  add: '{{name}} 추가',
+  complete: '{{name}} 자동 완성',
+  none: '더 추천할 음식이 없어요',
+  again: {
+    title: '다시 기록',
+    times_one: '{{count}}번',
+    times_other: '{{count}}번',
+    fill: '{{text}} 불러오기',
+    log: '기록',
+    logLabel: '{{text}} 바로 기록',
+  },
+};
