@@ -1,0 +1,11 @@
+export type PdfProblem = 'tooManyPhotos' | 'tooLong' | 'noSpace' | 'timedOut' | 'failed';
+
+/** Why there is no PDF, in terms that the user can act on. */
+export class PdfFailure extends Error {
+  constructor(
+    readonly problem: PdfProblem,
+    options?: ErrorOptions,
+  ) {
+    super(`The PDF was not made: ${problem}`, options);
+  }
+}
