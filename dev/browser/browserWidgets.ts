@@ -1,5 +1,7 @@
 import type { Widgets } from '@/services/Widgets';
 
+/** A browser has no Home screen. `?system=android` gives Android's guide in place of the iPhone's. */
 export function browserWidgets(): Widgets {
-  return { clear: () => {} };
+  const isAndroid = new URLSearchParams(location.search).get('system') === 'android';
+  return { system: isAndroid ? 'android' : 'ios', show: () => {}, clear: () => {} };
 }

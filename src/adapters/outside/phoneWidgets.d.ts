@@ -1,0 +1,3 @@
+import type { Widgets } from '@/services/Widgets';
+
+export declare function phoneWidgets(): Widgets;

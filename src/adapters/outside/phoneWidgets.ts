@@ -1,5 +1,0 @@
-import type { Widgets } from '@/services/Widgets';
-
-export function phoneWidgets(): Widgets {
-  return { clear: () => {} };
-}
