@@ -1,3 +1,40 @@
-import type { Scene } from '../Scene';
+import type { DevDiary } from '../../sample/devDiaries';
+import type { Scene, Stage } from '../Scene';
 
-export const historyScenes: Scene[] = [];
+type Step = (stage: Stage) => Promise<void>;
+
+const previousMonth: Step = ({ tap, t }) => tap(t('calendar.previousMonth'));
+const wholeDiary: Step = ({ tap, t }) => tap(t('habit.range.all'));
+const ring: Step = ({ tap, t }) => tap(t('habit.view.ring'));
+const touchADay: Step = ({ page }) => page.getByRole('slider').tap({ position: { x: 230, y: 90 } });
+
+function lastDays(days: number): Step {
+  return ({ tap, t }) => tap(t('habit.range.days', { days }));
+}
+
+function habitScene(name: string, diary: DevDiary, ...steps: Step[]): Scene {
+  return {
+    name,
+    diary,
+    path: '/patterns',
+    async steps(stage) {
+      await stage.tap(stage.t('shell.patterns.habit'));
+      for (const step of steps) await step(stage);
+    },
+  };
+}
+
+export const historyScenes: Scene[] = [
+  { name: 'calendar-month', diary: 'sample', path: '/calendar' },
+  { name: 'calendar-years', diary: 'years', path: '/calendar', steps: previousMonth },
+  { name: 'calendar-first', diary: 'first', path: '/calendar' },
+  { name: 'calendar-empty', diary: 'empty', path: '/calendar' },
+  habitScene('habit-line', 'sample'),
+  habitScene('habit-day', 'sample', lastDays(30), touchADay),
+  habitScene('habit-months', 'years', lastDays(180)),
+  habitScene('habit-years', 'years', wholeDiary),
+  habitScene('habit-ring', 'sample', ring),
+  habitScene('habit-first-line', 'first'),
+  habitScene('habit-first-ring', 'first', wholeDiary, ring),
+  habitScene('habit-empty', 'empty'),
+];

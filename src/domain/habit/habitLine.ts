@@ -1,13 +1,17 @@
 import { BRISTOL_TYPES, countTypes, worstType, type BristolType } from '../bristol';
 import { daysBetween, type Period } from '../time';
 import { daysPerColumn, splitAtGaps, splitInColumns } from './habitColumns';
-import type { HabitDay } from './habitDays';
+import { habitFigures, type HabitDay } from './habitDays';
 import { markPerMovement, markPerType, rowY, type Column, type Mark } from './habitMarks';
 
 /** Some days, and their place across the plot. */
 export interface Span extends Period {
   left: number;
   width: number;
+}
+
+export interface LineColumn extends Span, Column {
+  perLoggedDay: number;
 }
 
 /** The Habit line chart, in the units of its plot, from the plot's top left corner. */
@@ -21,7 +25,7 @@ export interface HabitLine {
   /** Where nothing is drawn. */
   gaps: Span[];
   /** None lies in a gap. */
-  columns: (Span & Column)[];
+  columns: LineColumn[];
   marks: Mark[];
   /** An SVG path, broken at each gap and at each column with no movement. */
   path: string;
@@ -39,9 +43,14 @@ export function habitLine(days: readonly HabitDay[], width: number, height: numb
     left: daysBetween(days[0].day, some[0].day) * dayWidth,
     width: some.length * dayWidth,
   });
-  const columnOf = (some: readonly HabitDay[]): Span & Column => {
+  const columnOf = (some: readonly HabitDay[]): LineColumn => {
     const span = spanOf(some);
-    return { ...span, x: span.left + span.width / 2, types: some.flatMap((day) => day.types) };
+    return {
+      ...span,
+      x: span.left + span.width / 2,
+      types: some.flatMap((day) => day.types),
+      perLoggedDay: habitFigures(some).perLoggedDay,
+    };
   };
 
   const runs = splitAtGaps(days, columnDays);
