@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { FoodBefore } from '@/diary/movements/readFoodsBefore';
+import { countsLine } from '@/i18n/mapWords';
 import { Text } from '@/shared/atoms/Text';
 import { Touchable } from '@/shared/atoms/Touchable';
 import { StandingBadge } from '@/shared/components/map/StandingBadge';
@@ -13,16 +14,15 @@ import { space } from '@/shared/theme/tokens';
 export function FoodBeforeRow({ stat, gap }: FoodBefore): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { food, standing, evidence, loose, followed } = stat;
+  const { food, standing } = stat;
   const before = t('stool.before.gap', { span: useTimeWords().span(gap) });
-  // "Often loose" alone blames innocent foods, so it always comes with what it rests on.
-  const grounds = evidence
-    ? [t('stool.before.counts', { loose, followed }), t(`verdict.evidence.${evidence}`)]
-    : [];
+  // Alone, "often loose" blames innocent foods, and "fine so far" hides hard stools.
+  const takesASide = standing === 'oftenLoose' || standing === 'fineSoFar';
+  const counts = takesASide ? countsLine(t, stat) : undefined;
 
   return (
     <Touchable
-      label={spokenRow(food.name, before, t(`verdict.standing.${standing}`), ...grounds)}
+      label={spokenRow(food.name, before, t(`verdict.standing.${standing}`), counts)}
       style={styles.row}
       onPress={() => router.navigate({ pathname: '/food/[id]', params: { id: food.id } })}
     >
@@ -37,9 +37,9 @@ export function FoodBeforeRow({ stat, gap }: FoodBefore): ReactElement {
         </View>
         <StandingBadge stat={stat} />
       </View>
-      {evidence && (
+      {counts !== undefined && (
         <Text size="caption" tone="muted">
-          {grounds.join(' · ')}
+          {counts}
         </Text>
       )}
     </Touchable>

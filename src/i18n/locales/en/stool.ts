@@ -47,7 +47,6 @@ export const stool = {
     title: 'Before this',
     window: 'previous 48 h',
     gap: '{{span}} before',
-    counts: '{{loose}} of {{followed}} loose',
     none: 'No foods were logged in the 48 hours before this.',
   },
   deleteQuestion: {

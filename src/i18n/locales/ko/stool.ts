@@ -49,7 +49,6 @@ export const stool: typeof english = {
     title: '이전에 먹은 음식',
     window: '직전 48시간',
     gap: '{{span}} 전',
-    counts: '{{followed}}번 중 {{loose}}번 묽은 변',
     none: '직전 48시간 동안 기록한 음식이 없어요.',
   },
   deleteQuestion: {

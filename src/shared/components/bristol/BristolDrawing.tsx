@@ -31,6 +31,7 @@ export function BristolDrawing({ type, width, colour }: BristolDrawingProps): Re
           stroke={colour}
           strokeWidth={line.width}
           strokeLinecap="round"
+          strokeLinejoin="round"
         />
       )}
     </Svg>

@@ -11,7 +11,10 @@ export interface TypeDrawing {
   line?: { path: string; width: number };
 }
 
-/** Abstract on purpose: the Stool tab gets opened in public. */
+/**
+ * Abstract on purpose: the Stool tab gets opened in public. Formed types are solid and loose ones
+ * are lines, so that 2 and 6 cannot be confused at the size of a row's tile.
+ */
 export const TYPE_DRAWINGS: Record<BristolType, TypeDrawing> = {
   1: {
     blobs: [
@@ -24,14 +27,16 @@ export const TYPE_DRAWINGS: Record<BristolType, TypeDrawing> = {
   },
   2: {
     blobs: [
-      [5, 13.5, 4.2, 4.2],
-      [10.5, 10.5, 4.6, 4.6],
-      [16, 13.5, 4.6, 4.6],
-      [21.5, 10.5, 4.6, 4.6],
-      [27, 13.5, 4.2, 4.2],
+      [4.6, 14.2, 4, 4.2],
+      [12, 12.7, 4.6, 5.4],
+      [20, 11.3, 4.6, 5.4],
+      [27.4, 9.8, 4, 4.2],
     ],
   },
-  3: { shape: 'M6 7h3l2 5l1-5h8l2 5l1-5h3a5 5 0 0 1 0 10h-8l-1-5l-2 5h-9a5 5 0 0 1 0-10z' },
+  3: {
+    shape:
+      'M6 6.5h2.2l-.6 2.4l2 3.4l-.3-3.2l.9-2.6h10.6l-.6 2.4l2 3.4l-.3-3.2l.9-2.6H26a5.5 5.5 0 0 1 0 11h-9.2l.6-2.4l-2-3.4l.3 3.2l-.9 2.6H6a5.5 5.5 0 0 1 0-11z',
+  },
   4: { line: { path: 'M4.5 15C10 6 19 18 27.5 9', width: 7 } },
   5: {
     blobs: [
@@ -42,15 +47,14 @@ export const TYPE_DRAWINGS: Record<BristolType, TypeDrawing> = {
   },
   6: {
     blobs: [
-      [8.5, 14, 4.5, 3.8],
-      [13, 9.5, 4.5, 4],
-      [19.5, 10, 4.5, 4],
-      [23.5, 14.5, 4.5, 3.6],
-      [16, 15.5, 7, 4.2],
-      [3, 7.5, 1.3, 1.3],
-      [28, 6, 1.3, 1.3],
-      [30, 19.5, 1.2, 1.2],
+      [11, 12.6, 1.4, 1.4],
+      [16.2, 9.8, 1.4, 1.4],
+      [20.4, 13.8, 1.4, 1.4],
     ],
+    line: {
+      path: 'M7 8.2a4.6 4.2 0 0 1 8-3a5 4.6 0 0 1 8.6 2.2a5 4.6 0 1 1 1.4 9a4.8 4.2 0 0 1-8 2.6a5.4 4.6 0 0 1-9-2.2a4.8 4.4 0 1 1-1-8.6z',
+      width: 2.2,
+    },
   },
   7: {
     line: {
