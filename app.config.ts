@@ -132,6 +132,7 @@ const config: ExpoConfig = {
     ],
     ['react-native-android-widget', androidWidgets],
     './plugins/withAndroidSources',
+    './plugins/withLinksFollowedOnce',
     './plugins/withoutBackgroundFetch',
     '@bacons/apple-targets',
   ],

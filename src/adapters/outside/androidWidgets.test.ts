@@ -112,8 +112,10 @@ it('does not cut a second tap’s notice short', async () => {
   expect(wordsOn(DRINK)).toContain('Logged · 12:30');
 });
 
-it('drops the drink when cleared', async () => {
+it('shows nothing of the diary once it is cleared', async () => {
   widgets.show(face);
+  await add(DRINK);
+  press(DRINK, 'oat latte');
   widgets.clear();
   await jest.advanceTimersByTimeAsync(0);
 

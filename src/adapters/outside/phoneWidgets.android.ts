@@ -54,6 +54,9 @@ export function phoneWidgets(): Widgets {
     system: 'android',
     show,
     answerWith: (answers) => registerWidgetTaskHandler((task) => answer(task, answers)),
-    clear: dropDrink,
+    clear: () => {
+      notices.clear();
+      dropDrink();
+    },
   };
 }
