@@ -7,3 +7,8 @@ export type HealthMetric = (typeof HEALTH_METRICS)[number];
 export interface HealthDay extends Record<HealthMetric, number | null> {
   day: Day;
 }
+
+/** The metrics that any of these days has. */
+export function metricsIn(days: readonly HealthDay[]): HealthMetric[] {
+  return HEALTH_METRICS.filter((metric) => days.some((day) => day[metric] !== null));
+}

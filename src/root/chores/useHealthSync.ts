@@ -1,1 +1,6 @@
-export function useHealthSync(): void {}
+import { useHealthLink } from '@/shared/components/health/useHealthLink';
+import { useOnForeground } from '@/shared/hooks/useOnForeground';
+
+export function useHealthSync(): void {
+  useOnForeground(useHealthLink().refresh);
+}
