@@ -1,0 +1,100 @@
+/** The sentences of the reading that is worked out on the phone. */
+export const findings = {
+  band: { hard: 'hard', normal: 'normal', loose: 'loose' },
+  list: '{{rest}} and {{last}}',
+  moreFoods: '{{named}} and {{number}} other foods',
+  counted: '{{food}} ({{times}})',
+  countedEach: '{{food}} ({{times}} each)',
+  twice: 'twice',
+  times: '{{number}} times',
+  share: {
+    both: 'both times',
+    all: 'all {{total}} times',
+    some: '{{number}} times out of {{total}}',
+  },
+  delay: {
+    within_one: 'within an hour',
+    within_other: 'within {{count}} hours',
+    about_one: 'about an hour later',
+    about_other: 'about {{count}} hours later',
+    between: '{{least}} to {{most}} hours later',
+  },
+  overview: {
+    onDay: 'On {{first}} you logged {{meals}} and {{movements}}.',
+    overDays: 'From {{first}} to {{last}} you logged {{meals}} and {{movements}}.',
+    meals_zero: 'no meals',
+    meals_one: '1 meal',
+    meals_other: '{{count}} meals',
+    movements_zero: 'no movements',
+    movements_one: '1 movement',
+    movements_other: '{{count}} movements',
+    onlyMovement: 'The movement was {{band}}.',
+    allAlike: 'Every movement was {{band}}.',
+    mixed: 'Of the movements, {{bands}}.',
+    inBand_one: '1 was {{band}}',
+    inBand_other: '{{count}} were {{band}}',
+    daysWithNone_one: 'One day had meals but no movement.',
+    daysWithNone_other: 'There were {{count}} days with meals but no movement.',
+    runWithNone: 'There were {{run}} days in a row with meals but no movement.',
+    daysAndRunWithNone:
+      'There were {{days}} days with meals but no movement, up to {{run}} in a row.',
+    symptoms: 'You noted {{symptoms}}.',
+    commonestSymptoms: 'You noted {{symptoms}}, among other symptoms.',
+    incomplete: 'incomplete emptying',
+    wokeMe: 'being woken',
+  },
+  tooLittle: {
+    heading: 'Too little to go on',
+    matching: 'Each meal is matched with the first movement in the next 48 hours.',
+    followed_zero: 'There is no such movement here.',
+    followed_one: 'There is only one such movement here.',
+    followed_other: 'There are only {{count}} such movements here.',
+    needed: 'It takes at least {{minimum}} to compare foods, so this reading names none.',
+  },
+  before: {
+    noBadMovement: 'No movement was loose or hard, so there is nothing to trace back.',
+    standout: 'After {{foods}}, the next movement was {{band}} {{share}}, {{delay}}.',
+    otherwise_zero: 'Of the {{total}} movements after other meals, none was {{band}}.',
+    otherwise_one: 'Of the {{total}} movements after other meals, 1 was {{band}}.',
+    otherwise_other: 'Of the {{total}} movements after other meals, {{count}} were {{band}}.',
+    onlyOther: 'The one movement after other meals was not {{band}}.',
+    together: 'These foods came before the same movements, so they can’t be told apart yet.',
+    once: 'Before the {{band}} movement on {{day}}, you had {{foods}}. Once is not a pattern.',
+    onceOfSeveral:
+      'Only one {{band}} movement, on {{day}}, was the next after a meal here. Before it you had {{foods}}. Once is not a pattern.',
+    noFoods: 'No food in these entries came just before a {{band}} movement.',
+    afterEverything:
+      'Whatever you had, the next movement was {{band}}, so no food stands out from the rest.',
+    scattered: 'No food stands out before the {{band}} movements.',
+    onlyBefore: 'You had {{foods}} before a {{band}} one and no other, but once is not a pattern.',
+  },
+  notBefore: {
+    foods: 'The next movement was always normal after {{foods}}.',
+    none: 'No food has a clean record yet, with a normal movement after it every time and at least twice.',
+    noNormal: 'No movement was normal, so there are no good days to compare with yet.',
+  },
+  tryNext: {
+    logMore: 'Log each meal and each movement for a few more days, then run this again.',
+    leaveOut:
+      'This is little to go on, and could be chance. See whether the Map agrees about {{food}}, or go without it for a few days and compare.',
+    separate:
+      'This is little to go on, and could be chance. Try having {{foods}} a few days apart, and see what follows each.',
+    noLead:
+      'These entries give no reason to drop any one food. Keep logging: the Map uses your whole diary, and can show what a few days can’t.',
+    carryOn:
+      'Nothing here points to a food to change. Keep logging, so that if a bad day comes you have these to compare it with.',
+    logDrinks: 'There are no drinks here, so log those too for a fuller picture.',
+    describe_one: 'One meal is still only a photo. Describe it, and its foods will count.',
+    describe_other:
+      'There are {{count}} meals that are still only photos. Describe them, and their foods will count.',
+  },
+  doctor: {
+    signs: 'You logged {{signs}}. Please tell a doctor, even if it has passed.',
+    blood: 'blood',
+    colour: '{{colour}} stool',
+    longRun:
+      'If you did go {{run}} days without a movement, that is worth telling a doctor. Settings has a PDF to take along.',
+    mostlyBad:
+      'If your movements stay this {{band}}, that is worth telling a doctor. Settings has a PDF to take along.',
+  },
+};
