@@ -72,6 +72,16 @@ describe('health access', () => {
     ]);
   });
 
+  it('shows daily averages under the Habit chart', async () => {
+    await switchOn([aHealthDay('2026-03-09', { sleepMin: 430 }), today]);
+    await tap('Patterns');
+    await tap('Habit');
+
+    expect(
+      screen.getByRole('img', { name: /^Sleep, daily average 7 h,.* 2 of 14 days$/ }),
+    ).toBeVisible();
+  });
+
   it('shows weight in pounds where the phone does', async () => {
     await switchOn([today], { region: { usesPounds: true } });
 

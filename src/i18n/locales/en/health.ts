@@ -16,8 +16,7 @@ export const health = {
   },
   appleHealth: {
     name: 'Apple Health',
-    howToGrant:
-      'No data came back. Allow Afterfork under Settings › Privacy & Security › Health. If it isn’t listed, switch this off and on.',
+    howToGrant: 'No data came back. Allow Afterfork under Settings › Privacy & Security › Health.',
     noStore: 'Apple Health isn’t available on this device.',
     failed: 'Couldn’t read Apple Health just now. Use the switch to try again.',
   },

@@ -19,7 +19,7 @@ export const health: typeof english = {
   appleHealth: {
     name: 'Apple 건강',
     howToGrant:
-      '가져온 데이터가 없어요. 설정 › 개인정보 보호 및 보안 › 건강에서 Afterfork를 허용해 주세요. 목록에 없으면 이 스위치를 껐다 켜 주세요.',
+      '가져온 데이터가 없어요. 설정 › 개인정보 보호 및 보안 › 건강에서 Afterfork를 허용해 주세요.',
     noStore: '이 기기에서는 Apple 건강을 쓸 수 없어요.',
     failed: '지금은 Apple 건강을 읽지 못했어요. 스위치를 다시 켜 보세요.',
   },
