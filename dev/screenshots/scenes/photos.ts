@@ -1,3 +1,56 @@
-import type { Scene } from '../Scene';
+import { join } from 'node:path';
+import sharp from 'sharp';
+import type { Scene, Stage } from '../Scene';
 
-export const photosScenes: Scene[] = [];
+function takenLastNight(picture: string): Promise<Buffer> {
+  return sharp(join('dev/sample/pictures', `${picture}.jpg`))
+    .withExif({ IFD2: { DateTimeOriginal: '2027:01:20 19:30:00' } })
+    .toBuffer();
+}
+
+async function choose({ page, tap, t }: Stage, buffer: Buffer): Promise<void> {
+  const chooser = page.waitForEvent('filechooser');
+  await tap(t('photos.library'));
+  await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await page.getByLabel(t('photos.adding')).waitFor({ state: 'detached' });
+  await page
+    .getByRole('heading', { name: t('photos.title'), exact: true })
+    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+}
+
+const choosing =
+  (...pictures: string[]) =>
+  async (stage: Stage): Promise<void> => {
+    for (const picture of pictures) await choose(stage, await takenLastNight(picture));
+  };
+
+function openMealToDescribe({ tap, t }: Stage): Promise<void> {
+  return tap(new RegExp(`^${t('meals.toDescribe', { count: 1 })}`));
+}
+
+export const photosScenes: Scene[] = [
+  { name: 'photos-to-describe', diary: 'sample', path: '/', steps: openMealToDescribe },
+  {
+    name: 'photos-full-screen',
+    diary: 'sample',
+    path: '/',
+    async steps(stage) {
+      await openMealToDescribe(stage);
+      await stage.tap(stage.t('photos.view', { number: 1 }));
+    },
+  },
+  { name: 'photos-chosen', diary: 'empty', path: '/meal/new', steps: choosing('pancakes') },
+  {
+    name: 'photos-several',
+    diary: 'empty',
+    path: '/meal/new',
+    steps: choosing('pancakes', 'latte', 'yogurt'),
+  },
+  {
+    name: 'photos-unreadable',
+    diary: 'empty',
+    path: '/meal/new',
+    steps: (stage) => choose(stage, Buffer.from('not a picture')),
+  },
+  { name: 'photos-camera', diary: 'empty', path: '/camera' },
+];

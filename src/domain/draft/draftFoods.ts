@@ -25,6 +25,14 @@ export function withFood(draft: MealDraft, food: FoodChoice): MealDraft {
   return { ...draft, foods: eachOnce([...draft.foods, food]) };
 }
 
+/** Until the user writes words of their own, the text lists the foods that they have tapped. */
+export function withPhotoFood(draft: MealDraft, name: string): MealDraft {
+  const listOf = ({ foods }: MealDraft): string => foods.map((food) => food.name).join(', ');
+  const added = withFood(draft, { name, source: 'photoSuggestion' });
+  const hasOwnWords = !['', listOf(draft)].includes(draft.text.trim());
+  return hasOwnWords ? added : { ...added, text: listOf(added) };
+}
+
 export function withoutFood(draft: MealDraft, name: string): MealDraft {
   return {
     ...draft,

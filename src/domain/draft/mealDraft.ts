@@ -12,6 +12,10 @@ export interface MealDraft {
   removedFoods: string[];
   /** Null means the moment of saving. */
   moment: Moment | null;
+  /** A time that was set by hand or saved holds against the time of a photo. */
+  isTimeChosen: boolean;
+  /** The photos added in this form, by id, and when each says that it was taken. */
+  photoMoments: Record<string, Moment | null>;
   /** Null follows the time. */
   slot: Slot | null;
   /** Null follows the foods. */
@@ -27,6 +31,8 @@ export const BLANK_DRAFT: MealDraft = {
   foods: [],
   removedFoods: [],
   moment: null,
+  isTimeChosen: false,
+  photoMoments: {},
   slot: null,
   isDrink: null,
   placeName: '',
@@ -43,6 +49,8 @@ export function draftOf(meal: Meal): MealDraft {
     foods: meal.foods.map(({ name, source }) => ({ name, source })),
     removedFoods: meal.removedFoods,
     moment,
+    isTimeChosen: true,
+    photoMoments: {},
     slot: meal.slot === slotAt(moment) ? null : meal.slot,
     isDrink: meal.isDrink === areAllDrinks(meal.foods) ? null : meal.isDrink,
     placeName: meal.placeName ?? '',
@@ -59,11 +67,18 @@ export function withMealAgain(draft: MealDraft, earlier: Meal): MealDraft {
   return { ...draft, text: words, foods, removedFoods, isDrink };
 }
 
+/** The time of the first photo that has one, while the draft follows it. */
+export function photoMomentOf(draft: MealDraft): Moment | undefined {
+  if (draft.isTimeChosen) return undefined;
+  return draft.photos.flatMap((photo) => draft.photoMoments[photo.id] ?? []).at(0);
+}
+
 /** The meal that saving the draft at `now` would make. */
-export function settleDraft({ moment, ...draft }: MealDraft, now: Moment): MealInput {
-  const eaten = moment ?? now;
+export function settleDraft(draft: MealDraft, now: Moment): MealInput {
+  const { moment, isTimeChosen, photoMoments, ...fields } = draft;
+  const eaten = photoMomentOf(draft) ?? moment ?? now;
   return {
-    ...draft,
+    ...fields,
     eatenAt: eaten.at,
     utcOffset: eaten.utcOffset,
     slot: draft.slot ?? slotAt(eaten),

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { array, boolean, number, object, string, type ObjectSchema } from 'yup';
+import { array, boolean, mixed, number, object, string, type ObjectSchema } from 'yup';
 import type { MealDraft } from '@/domain/draft/mealDraft';
 import { MEAL_TEXT_LIMIT, PLACE_NAME_LIMIT, SLOTS } from '@/domain/meal';
 import type { Clock } from '@/services/Clock';
@@ -18,6 +18,8 @@ export function mealRules(t: TFunction, clock: Clock): ObjectSchema<MealDraft> {
     foods: array().defined(),
     removedFoods: array().defined(),
     moment: momentRule(t, clock),
+    isTimeChosen: boolean().defined(),
+    photoMoments: mixed<MealDraft['photoMoments']>().defined(),
     slot: string().oneOf(SLOTS).nullable().defined(),
     isDrink: boolean().nullable().defined(),
     placeName: string().defined().max(PLACE_NAME_LIMIT, t('editor.placeTooLong')),

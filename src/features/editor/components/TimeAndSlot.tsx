@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { photoMomentOf } from '@/domain/draft/mealDraft';
 import { SLOTS } from '@/domain/meal';
 import { Segments } from '@/shared/atoms/Segments';
 import { MomentField } from '@/shared/components/fields/MomentField';
@@ -17,10 +18,10 @@ export function TimeAndSlot({ form, isNew }: TimeAndSlotProps): ReactElement {
   return (
     <View style={styles.fields}>
       <MomentField
-        value={form.draft.moment}
+        value={photoMomentOf(form.draft) ?? form.draft.moment}
         hasShortcuts={isNew}
         error={form.errors.moment?.message}
-        onChange={(moment) => form.set({ moment })}
+        onChange={(moment) => form.set({ moment, isTimeChosen: true })}
       />
       <Segments
         label={t('editor.slot')}

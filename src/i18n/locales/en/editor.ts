@@ -20,6 +20,12 @@ export const editor = {
   place: 'Place',
   placeHint: 'Where was it? (optional)',
   placeTooLong: 'A place’s name can hold 200 characters.',
+  position: {
+    toLookUp: 'The photo’s location will be sent for a place name when you save.',
+    unnamed: 'The photo’s location is kept with this meal.',
+    credit: '© OpenStreetMap contributors',
+    forget: 'Forget location',
+  },
   deleteQuestion: {
     title: 'Delete this meal?',
     message: 'This cannot be undone.',

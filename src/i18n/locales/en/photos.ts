@@ -1,1 +1,44 @@
-export const photos = {};
+export const photos = {
+  title: 'Photo',
+  count: '{{number}} of {{limit}}',
+  camera: 'Take photo',
+  library: 'Choose',
+  numbered: 'Photo {{number}}',
+  view: 'View photo {{number}}',
+  close: 'Close the photo',
+  remove: 'Remove photo {{number}}',
+  adding: 'Adding the photo',
+  covered: 'Tap to show',
+  uncover: 'Show photo {{number}}',
+  cover: 'Cover again',
+  gaveTime: 'Time set from the photo: {{when}}.',
+  hasNoPlace: 'This photo has no location, so no place can be looked up. You can type one below.',
+  openSettings: 'Open settings',
+  problem: {
+    cameraDenied:
+      'Afterfork is not allowed to use the camera. Allow it in the phone’s settings, then try again.',
+    placeDenied:
+      'The photo came without its location. To record where you ate, allow Photos and videos in the phone’s settings.',
+    camera: 'Couldn’t take a photo. Check that the phone has a camera app and free space.',
+    library: 'Couldn’t read that picture. Choose another, or check that the phone has free space.',
+    unsaved: 'Couldn’t keep the photo. Check that the phone has free space, then try again.',
+  },
+  foods: {
+    title: 'In the photo',
+    hint: 'Tap to add',
+    add: 'Add {{name}} from the photo',
+    reading: 'Looking for foods…',
+    none: 'No foods to suggest.',
+    look: 'Suggest foods',
+    lookNumbered: 'Suggest foods in photo {{number}}',
+    send: 'Send photo for suggestions',
+    sendNumbered: 'Send photo {{number}} for suggestions',
+  },
+  shortcut: {
+    title: 'Photograph a meal',
+    now: 'Photo now, words later',
+    hint: 'The photo is saved as a meal for you to describe.',
+    failed: 'No photo was saved',
+    saved: 'Photo saved as a meal to describe.',
+  },
+};

@@ -22,6 +22,12 @@ export const editor: typeof english = {
   place: '장소',
   placeHint: '어디에서 드셨나요? (선택)',
   placeTooLong: '장소 이름은 200자까지 적을 수 있어요.',
+  position: {
+    toLookUp: '저장하면 사진의 위치를 보내 장소 이름을 찾아요.',
+    unnamed: '사진의 위치가 이 식사에 함께 저장돼요.',
+    credit: '© OpenStreetMap contributors',
+    forget: '위치 지우기',
+  },
   deleteQuestion: {
     title: '이 식사를 삭제할까요?',
     message: '삭제하면 되돌릴 수 없어요.',

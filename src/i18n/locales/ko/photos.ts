@@ -1,3 +1,45 @@
 import type { photos as english } from '../en/photos';
 
-export const photos: typeof english = {};
+export const photos: typeof english = {
+  title: '사진',
+  count: '{{number}}/{{limit}}',
+  camera: '사진 찍기',
+  library: '사진 선택',
+  numbered: '사진 {{number}}',
+  view: '사진 {{number}} 크게 보기',
+  close: '사진 닫기',
+  remove: '사진 {{number}} 빼기',
+  adding: '사진 추가 중',
+  covered: '눌러서 보기',
+  uncover: '사진 {{number}} 보기',
+  cover: '다시 가리기',
+  gaveTime: '사진을 찍은 시간으로 맞췄어요: {{when}}',
+  hasNoPlace: '위치 정보가 없는 사진이라 장소를 찾을 수 없어요. 아래에 직접 적을 수 있어요.',
+  openSettings: '설정 열기',
+  problem: {
+    cameraDenied: '카메라 권한이 꺼져 있어요. 휴대폰 설정에서 허용한 뒤 다시 시도해 주세요.',
+    placeDenied:
+      '사진을 위치 정보 없이 가져왔어요. 식사 장소를 기록하려면 휴대폰 설정에서 사진 및 동영상 권한을 허용해 주세요.',
+    camera: '사진을 찍지 못했어요. 카메라 앱과 휴대폰 저장 공간을 확인해 주세요.',
+    library: '사진을 읽지 못했어요. 다른 사진을 고르거나 휴대폰 저장 공간을 확인해 주세요.',
+    unsaved: '사진을 저장하지 못했어요. 휴대폰 저장 공간을 확인한 뒤 다시 시도해 주세요.',
+  },
+  foods: {
+    title: '사진 속 음식',
+    hint: '눌러서 추가',
+    add: '사진 속 {{name}} 추가',
+    reading: '음식을 찾고 있어요…',
+    none: '추천할 음식이 없어요.',
+    look: '음식 추천받기',
+    lookNumbered: '사진 {{number}} 음식 추천받기',
+    send: '사진 보내고 추천받기',
+    sendNumbered: '사진 {{number}} 보내고 추천받기',
+  },
+  shortcut: {
+    title: '식사 사진 찍기',
+    now: '사진은 지금, 설명은 나중에',
+    hint: '찍은 사진은 설명이 필요한 식사로 저장돼요.',
+    failed: '사진이 저장되지 않았어요',
+    saved: '사진을 저장했어요. 설명은 나중에 적으면 돼요.',
+  },
+};

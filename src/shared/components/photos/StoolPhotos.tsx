@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import type { MovementInput } from '@/domain/movement';
 import type { Photo } from '@/domain/photo';
+import { PhotoField } from './PhotoField';
+import { usePhotoAdding } from './usePhotoAdding';
 
 interface StoolPhotosProps {
   movementId: string;
@@ -10,6 +12,23 @@ interface StoolPhotosProps {
   onChange: (photos: Photo[]) => void;
 }
 
-export function StoolPhotos(props: StoolPhotosProps): ReactNode {
-  return null;
+export function StoolPhotos({
+  movementId,
+  unsaved,
+  photos,
+  onChange,
+}: StoolPhotosProps): ReactElement {
+  const adding = usePhotoAdding(
+    { id: movementId, kind: 'movement', form: { ...unsaved, photos } },
+    ({ photo }) => onChange([...photos, photo]),
+  );
+
+  return (
+    <PhotoField
+      isDiscreet
+      photos={photos}
+      adding={adding}
+      onRemove={({ id }) => onChange(photos.filter((photo) => photo.id !== id))}
+    />
+  );
 }

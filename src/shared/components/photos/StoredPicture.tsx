@@ -6,18 +6,20 @@ import { useServices } from '../../providers/ServicesContext';
 
 interface StoredPictureProps {
   photo: Photo;
-  fit?: 'cover' | 'contain';
+  /** Uncropped and with every pixel, so that it can be zoomed. */
+  isWhole?: boolean;
 }
 
 /** Fills its parent, which carries the label. What lies under it shows if the file is missing. */
-export function StoredPicture({ photo, fit = 'cover' }: StoredPictureProps): ReactElement {
+export function StoredPicture({ photo, isWhole }: StoredPictureProps): ReactElement {
   const { photos } = useServices();
   return (
     <Image
       alt=""
       source={{ uri: photos.uriOf(photo.fileName) }}
       recyclingKey={photo.id}
-      contentFit={fit}
+      contentFit={isWhole ? 'contain' : 'cover'}
+      allowDownscaling={!isWhole}
       // A copy in the disk cache would outlive the photo.
       cachePolicy="memory"
       style={StyleSheet.absoluteFill}

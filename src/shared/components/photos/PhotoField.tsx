@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { PHOTO_LIMIT, type Photo } from '@/domain/photo';
+import { DashedButton } from '../../atoms/DashedButton';
+import { space } from '../../theme/tokens';
+import { GroupHeading } from '../page/GroupHeading';
+import { FullScreenPhoto } from './FullScreenPhoto';
+import { PhotoProblemLine } from './PhotoProblemLine';
+import { ComingTile, PhotoTile } from './PhotoTile';
+import type { PhotoAdding } from './usePhotoAdding';
+
+interface PhotoFieldProps {
+  photos: Photo[];
+  adding: PhotoAdding;
+  /** Each photo stays covered until it is tapped. */
+  isDiscreet?: boolean;
+  onRemove: (photo: Photo) => void;
+}
+
+/** An entry's photos under their heading, and the two ways to add one. */
+export function PhotoField({
+  photos,
+  adding,
+  isDiscreet = false,
+  onRemove,
+}: PhotoFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const [uncoveredIds, setUncoveredIds] = useState<string[]>([]);
+  const [viewed, setViewed] = useState<{ photo: Photo; number: number }>();
+  const isCovered = ({ id }: Photo): boolean => isDiscreet && !uncoveredIds.includes(id);
+  const canCover = isDiscreet && !photos.every(isCovered);
+  const tileCount = photos.length + Number(adding.isBusy);
+  const count = t('photos.count', { number: photos.length, limit: PHOTO_LIMIT });
+
+  function handlePress(photo: Photo, number: number): void {
+    if (isCovered(photo)) return setUncoveredIds([...uncoveredIds, photo.id]);
+    Keyboard.dismiss();
+    setViewed({ photo, number });
+  }
+
+  return (
+    <View>
+      <GroupHeading
+        title={t('photos.title')}
+        summary={photos.length > 1 && !canCover ? count : undefined}
+        action={
+          canCover ? { label: t('photos.cover'), onPress: () => setUncoveredIds([]) } : undefined
+        }
+      />
+      <View style={styles.row}>
+        {photos.map((photo, index) => (
+          <PhotoTile
+            key={photo.id}
+            photo={photo}
+            number={index + 1}
+            isCovered={isCovered(photo)}
+            onPress={() => handlePress(photo, index + 1)}
+            onRemove={() => onRemove(photo)}
+          />
+        ))}
+        {adding.isBusy && <ComingTile />}
+        {tileCount < PHOTO_LIMIT && (
+          <View style={tileCount === 1 ? styles.beside : [styles.row, styles.below]}>
+            <DashedButton
+              icon="camera-outline"
+              label={t('photos.camera')}
+              onPress={() => adding.add('camera')}
+            />
+            <DashedButton
+              icon="images-outline"
+              label={t('photos.library')}
+              onPress={() => adding.add('library')}
+            />
+          </View>
+        )}
+      </View>
+      <PhotoProblemLine problem={adding.problem} />
+      {viewed && <FullScreenPhoto {...viewed} onClose={() => setViewed(undefined)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  beside: { flex: 1, gap: space.sm },
+  below: { width: '100%' },
+});
