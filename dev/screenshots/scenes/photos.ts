@@ -52,5 +52,14 @@ export const photosScenes: Scene[] = [
     path: '/meal/new',
     steps: (stage) => choose(stage, Buffer.from('not a picture')),
   },
+  {
+    name: 'photos-stool',
+    diary: 'first',
+    path: '/stool',
+    async steps(stage) {
+      await stage.tap(/\d:\d\d/);
+      await choosing('latte')(stage);
+    },
+  },
   { name: 'photos-camera', diary: 'empty', path: '/camera' },
 ];

@@ -3,7 +3,7 @@ import { momentOf, slotForHour, type Meal, type MealInput, type Slot } from '../
 import type { Moment } from '../moment';
 import { isDrinkFood } from '../parser/foodName';
 import type { Photo } from '../photo';
-import { livedTime } from '../time';
+import { livedDay, livedTime, type Day } from '../time';
 
 /** A meal while it is being written. */
 export interface MealDraft {
@@ -67,10 +67,13 @@ export function withMealAgain(draft: MealDraft, earlier: Meal): MealDraft {
   return { ...draft, text: words, foods, removedFoods, isDrink };
 }
 
-/** The time of the first photo that has one, while the draft follows it. */
+/** The time of the first photo that has one. A meal that was begun on a given day stays on it. */
 export function photoMomentOf(draft: MealDraft): Moment | undefined {
   if (draft.isTimeChosen) return undefined;
-  return draft.photos.flatMap((photo) => draft.photoMoments[photo.id] ?? []).at(0);
+  const dayOf = ({ at, utcOffset }: Moment): Day => livedDay(at, utcOffset);
+  return draft.photos
+    .flatMap((photo) => draft.photoMoments[photo.id] ?? [])
+    .find((taken) => draft.moment === null || dayOf(taken) === dayOf(draft.moment));
 }
 
 /** The meal that saving the draft at `now` would make. */

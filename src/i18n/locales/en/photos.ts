@@ -7,7 +7,7 @@ export const photos = {
   view: 'View photo {{number}}',
   close: 'Close the photo',
   remove: 'Remove photo {{number}}',
-  adding: 'Adding the photo',
+  adding: 'Adding photo',
   covered: 'Tap to show',
   uncover: 'Show photo {{number}}',
   cover: 'Cover again',

@@ -1,3 +1,4 @@
+import { Portal } from '@gorhom/portal';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -5,9 +6,10 @@ import { PHOTO_LIMIT, type Photo } from '@/domain/photo';
 import { DashedButton } from '../../atoms/DashedButton';
 import { space } from '../../theme/tokens';
 import { GroupHeading } from '../page/GroupHeading';
+import { AddingPhotoBar } from './AddingPhotoBar';
 import { FullScreenPhoto } from './FullScreenPhoto';
 import { PhotoProblemLine } from './PhotoProblemLine';
-import { ComingTile, PhotoTile } from './PhotoTile';
+import { PhotoTile } from './PhotoTile';
 import type { PhotoAdding } from './usePhotoAdding';
 
 interface PhotoFieldProps {
@@ -30,7 +32,6 @@ export function PhotoField({
   const [viewed, setViewed] = useState<{ photo: Photo; number: number }>();
   const isCovered = ({ id }: Photo): boolean => isDiscreet && !uncoveredIds.includes(id);
   const canCover = isDiscreet && !photos.every(isCovered);
-  const tileCount = photos.length + Number(adding.isBusy);
   const count = t('photos.count', { number: photos.length, limit: PHOTO_LIMIT });
 
   function handlePress(photo: Photo, number: number): void {
@@ -59,9 +60,8 @@ export function PhotoField({
             onRemove={() => onRemove(photo)}
           />
         ))}
-        {adding.isBusy && <ComingTile />}
-        {tileCount < PHOTO_LIMIT && (
-          <View style={tileCount === 1 ? styles.beside : [styles.row, styles.below]}>
+        {photos.length < PHOTO_LIMIT && (
+          <View style={photos.length === 1 ? styles.beside : [styles.row, styles.below]}>
             <DashedButton
               icon="camera-outline"
               label={t('photos.camera')}
@@ -76,6 +76,11 @@ export function PhotoField({
         )}
       </View>
       <PhotoProblemLine problem={adding.problem} />
+      {adding.isBusy && (
+        <Portal>
+          <AddingPhotoBar onCancel={adding.stop} />
+        </Portal>
+      )}
       {viewed && <FullScreenPhoto {...viewed} onClose={() => setViewed(undefined)} />}
     </View>
   );

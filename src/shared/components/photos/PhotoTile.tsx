@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import type { Photo } from '@/domain/photo';
 import { Icon } from '../../atoms/Icon';
 import { Text } from '../../atoms/Text';
 import { Touchable } from '../../atoms/Touchable';
-import { themedStyles, usePalette } from '../../theme/themed';
+import { themedStyles } from '../../theme/themed';
 import { radius, space, TOUCH_SIZE } from '../../theme/tokens';
 import { StoredPicture } from './StoredPicture';
 
@@ -52,18 +52,6 @@ export function PhotoTile({
           <Icon name="close" size={16} tone="onInk" />
         </View>
       </Touchable>
-    </View>
-  );
-}
-
-/** Holds the place of a photo that is on its way. */
-export function ComingTile(): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const palette = usePalette();
-  return (
-    <View style={styles.tile}>
-      <ActivityIndicator aria-label={t('photos.adding')} color={palette.muted} />
     </View>
   );
 }

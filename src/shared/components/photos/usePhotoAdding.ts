@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { AppState, Keyboard } from 'react-native';
 import { dropDraft, type PhotoPurpose } from '@/diary/drafts';
-import { pickPhoto, type PhotoProblem } from '@/diary/photos/addPhoto';
+import { pickPhoto, type PhotoProblem, type PickOutcome } from '@/diary/photos/addPhoto';
 import { removeUnsavedFiles } from '@/diary/photos/photoFiles';
 import { tidyUp } from '@/diary/photos/tidyUp';
 import type { NewPhoto, PhotoSource } from '@/domain/photo';
@@ -12,6 +12,8 @@ export interface PhotoAdding {
   isBusy: boolean;
   problem: PhotoProblem | undefined;
   add: (source: PhotoSource) => Promise<void>;
+  /** Gives up on the photo that is on its way. */
+  stop: () => void;
 }
 
 /** Adds photos to a form. When the form closes, the files of those that it did not save go too. */
@@ -24,7 +26,7 @@ export function usePhotoAdding(
   const services = useServices();
   const [isBusy, setIsBusy] = useState(false);
   const [problem, setProblem] = useState<PhotoProblem>();
-  const isOpen = useRef(true);
+  const awaited = useRef<Promise<PickOutcome>>(undefined);
   const everHeld = useRef([...(purpose.form?.photos ?? [])]);
   const latestOnAdded = useRef(onAdded);
 
@@ -34,12 +36,11 @@ export function usePhotoAdding(
 
   useEffect(() => {
     const held = everHeld.current;
-    isOpen.current = true;
     // A form that was recovered has taken over from its draft.
     tidyUp(() => dropDraft(diary, id));
 
     return () => {
-      isOpen.current = false;
+      awaited.current = undefined;
       // Android unmounts an app that it closes behind the camera, and that form is to come back.
       if (AppState.currentState === 'background') return;
       tidyUp(() => {
@@ -49,22 +50,30 @@ export function usePhotoAdding(
     };
   }, [diary, services, id]);
 
+  function stop(): void {
+    awaited.current = undefined;
+    tidyUp(() => dropDraft(diary, id));
+    setIsBusy(false);
+  }
+
   async function add(source: PhotoSource): Promise<void> {
-    if (isBusy) return;
+    if (awaited.current) return;
     Keyboard.dismiss();
     setIsBusy(true);
     setProblem(undefined);
-    const outcome = await pickPhoto(diary, services, purpose, source);
+    const picking = pickPhoto(diary, services, purpose, source);
+    awaited.current = picking;
+    const outcome = await picking;
     const { added } = outcome;
-    if (!isOpen.current) return tidyUp(() => added && services.photos.remove(added.photo.fileName));
+    if (awaited.current !== picking)
+      return tidyUp(() => added && services.photos.remove(added.photo.fileName));
 
-    tidyUp(() => dropDraft(diary, id));
-    setIsBusy(false);
+    stop();
     setProblem(outcome.problem);
     if (!added) return;
     everHeld.current.push(added.photo);
     latestOnAdded.current(added);
   }
 
-  return { isBusy, problem, add };
+  return { isBusy, problem, add, stop };
 }
