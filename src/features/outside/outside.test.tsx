@@ -1,7 +1,7 @@
-import { refuseInserts } from '@test/aDiary';
+import { addMeal, refuseInserts } from '@test/aDiary';
 import { aPhone } from '@test/aPhone';
 import { MEAL_TEXT } from '@test/editorSteps';
-import { control, openApp, returnToApp, settle, tap, type, wait } from '@test/screens';
+import { control, openApp, restartApp, returnToApp, settle, tap, type, wait } from '@test/screens';
 import { act, screen } from '@testing-library/react-native';
 import { readMealPage } from '@/diary/meals/readMeals';
 
@@ -88,6 +88,46 @@ describe('the widgets', () => {
     await wait(phone, 2000);
 
     expect(widgets.face.types[5].spoken).toBe('6형, 죽 같음');
+  });
+});
+
+describe('Delete everything, with a widget tap still queued', () => {
+  beforeEach(async () => {
+    addMeal(phone.diary, '2026-03-10 08:00', 'coffee');
+    await openApp(phone, '/erase');
+    await wait(phone, 2000);
+    inbox.leave(NOW, { kind: 'drink', text: widgets.face.drink });
+    await type('Type DELETE to confirm', 'DELETE');
+    await tap('Delete everything');
+  });
+
+  it('blanks the widget', () => {
+    expect(widgets.face.drink).toBeNull();
+  });
+
+  it('lets nothing come back', async () => {
+    await restartApp(phone);
+
+    expect(screen.getByText(/^No meals yet/)).toBeOnTheScreen();
+  });
+});
+
+describe('the Action button', () => {
+  it('saves a photo to describe from a cold start', async () => {
+    inbox.leave(NOW, { kind: 'camera' });
+    await openApp(phone);
+    await wait(phone, 100);
+
+    expect(readMealPage(phone.diary, undefined)).toMatchObject([{ status: 'toDescribe' }]);
+  });
+
+  it('opens the camera once when its request comes just after the app', async () => {
+    await openApp(phone);
+    inbox.leave(NOW, { kind: 'camera' });
+    await wait(phone, 100);
+    await returnToApp(phone);
+
+    expect(phone.services.photoPicker.pick).toHaveBeenCalledTimes(1);
   });
 });
 
