@@ -8,6 +8,7 @@ export type BackupFault =
   | 'tooLarge'
   | 'locked'
   | 'oddPacking'
+  | 'nested'
   | 'several';
 
 /** Something is wrong with the file itself, so trying again will not help. */

@@ -30,6 +30,8 @@ const LATEST = Date.parse('9999-12-30');
 const id = narrowed(text, (value) => UUID.test(value));
 const day = narrowed(text, isDay);
 const instant = narrowed(amount, (value) => value >= EARLIEST && value <= LATEST);
+/** From the phone's clock, where ten digits can only be seconds that would be misread as 1970. */
+const stamp = narrowed(instant, (value) => value < 1e9 || value >= 1e10);
 const utcOffset = narrowed(amount, (minutes) => Math.abs(minutes) * MINUTE <= DAY);
 const maybeAmount = orNull(amount);
 
@@ -64,8 +66,8 @@ const meal = recordOf<MealCopy>({
   foods: listOf(recordOf({ id, source: choiceOf(FOOD_SOURCES) })),
   removedFoods: listOf(text),
   photos: listOf(photo),
-  createdAt: instant,
-  updatedAt: instant,
+  createdAt: stamp,
+  updatedAt: stamp,
 });
 
 const movement = recordOf<MovementCopy>({
@@ -77,7 +79,7 @@ const movement = recordOf<MovementCopy>({
   symptoms: listOf(text),
   note: orNull(text),
   photos: listOf(photo),
-  createdAt: instant,
+  createdAt: stamp,
   undoUntil: instant,
 });
 
@@ -101,7 +103,7 @@ const reading = recordOf({
 
 /** Asks only what the database asks. A form's limits would refuse diaries that the app has stored. */
 export const diaryCopyRule = recordOf<DiaryCopy>({
-  exportedAt: instant,
+  exportedAt: stamp,
   settings: recordOf({ language: choiceOf(LANGUAGE_CHOICES), favoriteDrinkFoodId: orNull(id) }),
   foods: listOf(food),
   meals: listOf(meal),

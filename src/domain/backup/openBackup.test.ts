@@ -107,6 +107,10 @@ describe('refuses a zip', () => {
     await expectRefusal(zipSync({ 'holiday.jpg': strToU8('a beach') }), 'foreign');
   });
 
+  it('around the backup’s own zip', async () => {
+    await expectRefusal(zipSync({ 'afterfork-backup.zip': zip }), 'nested');
+  });
+
   it('of two backups', async () => {
     await expectRefusal(zipSync({ march: { ...files }, april: { ...files } }), 'several');
   });

@@ -44,8 +44,8 @@ function diaryAmong(entries: ZipEntry[]): ZipEntry {
   if (named.length === 1) return named[0];
 
   const others = entries.filter(({ name }) => name.endsWith('.json') && !name.startsWith('.'));
-  if (others.length !== 1) throw new BackupError('foreign');
-  return others[0];
+  if (others.length === 1) return others[0];
+  throw new BackupError(entries.some(({ name }) => name.endsWith('.zip')) ? 'nested' : 'foreign');
 }
 
 function photoReader(source: ByteSource, entry: ZipEntry): PhotoReader {

@@ -70,6 +70,7 @@ it.each([
   ['meals.1.slot', 'brunch'],
   ['meals.1.eatenAt', '2026-03-10'],
   ['meals.1.eatenAt', 1e18],
+  ['meals.1.createdAt', 1_773_145_800],
   ['meals.1.utcOffset', 32_400],
   ['movements.0.bristol', 8],
   ['movements.0.symptoms', 'pain'],

@@ -76,7 +76,7 @@ export const backup = {
       'This is not an Afterfork backup or export. Look for a name that starts with “afterfork”.',
     notUtf8:
       'This file is neither a zip nor UTF-8 text. If it is an export that you edited, save it again as UTF-8.',
-    cutOff: 'This file is cut off or broken part-way. Copy or download it again.',
+    cutOff: 'This file is cut off, or an edit has broken its JSON. Copy or download it again.',
     damaged: 'The zip is damaged. Copy or download it again, or choose an earlier backup.',
     badValue: 'A value is missing or wrong at {{path}}. Choose a copy that has not been edited.',
     newer: 'This file is from a newer Afterfork. Update the app, then try again.',
@@ -84,6 +84,7 @@ export const backup = {
       'The file is too large. A backup can hold {{jsonLimit}} MB of diary text, and photos of up to {{photoLimit}} MB each.',
     locked: 'The zip has a password. Unzip it, then zip it again without one.',
     oddPacking: 'The zip uses an unusual compression. Unzip it, then make an ordinary zip of it.',
+    nested: 'This zip holds another zip. Unzip it once, then choose the backup inside.',
     several: 'The zip holds more than one backup. Zip and restore them one at a time.',
     unread:
       'The file couldn’t be read. Check that it has downloaded, and that the phone has free space.',
