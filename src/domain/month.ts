@@ -10,9 +10,18 @@ export function plusMonths(day: Day, count: number): Day {
   return formatISO(addMonths(parseISO(day), count), { representation: 'date' });
 }
 
+export function firstOfMonth(day: Day): Day {
+  return `${day.slice(0, 7)}-01`;
+}
+
 export function monthAround(day: Day): Period {
-  const first = `${day.slice(0, 7)}-01`;
+  const first = firstOfMonth(day);
   return { first, last: plusDays(plusMonths(first, 1), -1) };
+}
+
+export function yearAround(day: Day): Period {
+  const year = day.slice(0, 4);
+  return { first: `${year}-01-01`, last: `${year}-12-31` };
 }
 
 /** Whole weeks, so the first and the last may reach outside the period. */

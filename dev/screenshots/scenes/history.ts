@@ -4,9 +4,13 @@ import type { Scene, Stage } from '../Scene';
 type Step = (stage: Stage) => Promise<void>;
 
 const previousMonth: Step = ({ tap, t }) => tap(t('calendar.previousMonth'));
+const lastYear: Step = async ({ tap, t }) => {
+  await tap(new RegExp(t('calendar.year.open')));
+  await tap(t('calendar.year.previous'));
+};
 const wholeDiary: Step = ({ tap, t }) => tap(t('habit.range.all'));
 const ring: Step = ({ tap, t }) => tap(t('habit.view.ring'));
-const touchADay: Step = ({ page }) => page.getByRole('slider').tap({ position: { x: 230, y: 90 } });
+const touchADay: Step = ({ page }) => page.getByRole('slider').tap({ position: { x: 280, y: 90 } });
 
 function lastDays(days: number): Step {
   return ({ tap, t }) => tap(t('habit.range.days', { days }));
@@ -26,7 +30,8 @@ function habitScene(name: string, diary: DevDiary, ...steps: Step[]): Scene {
 
 export const historyScenes: Scene[] = [
   { name: 'calendar-month', diary: 'sample', path: '/calendar' },
-  { name: 'calendar-years', diary: 'years', path: '/calendar', steps: previousMonth },
+  { name: 'calendar-earlier', diary: 'sample', path: '/calendar', steps: previousMonth },
+  { name: 'calendar-year', diary: 'years', path: '/calendar', steps: lastYear },
   { name: 'calendar-first', diary: 'first', path: '/calendar' },
   { name: 'calendar-empty', diary: 'empty', path: '/calendar' },
   habitScene('habit-line', 'sample'),

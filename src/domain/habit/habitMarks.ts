@@ -20,12 +20,12 @@ export interface Mark {
 // These are in rows: the distance from one type to the next.
 const TALLEST_MARK = 1.5;
 const LARGEST_DOT = 0.5;
-const SHORTEST_DOT = 0.3;
+const SMALLEST_DOT = 0.2;
 const SHORTEST_MARK = 0.08;
-const STACK_HEIGHT = 0.4;
+const STACK_HEIGHT = 0.5;
 
 const PART_OF_COLUMN = 0.8;
-const THINNEST_MARK = 1.2;
+const THINNEST_MARK = 1.5;
 
 export function rowY(type: BristolType, plotHeight: number): number {
   return (TALLEST_MARK / 2 + BRISTOL_TYPES.length - type) * rowHeight(plotHeight);
@@ -34,7 +34,8 @@ export function rowY(type: BristolType, plotHeight: number): number {
 /** A dot for each movement, which thins to a tick in a narrow column. Dots of one type stack. */
 export function markPerMovement(column: Column, plotHeight: number): Mark[] {
   const row = rowHeight(plotHeight);
-  const height = Math.max(markWidth(column, row), SHORTEST_DOT * row);
+  const width = markWidth(column, row);
+  const height = width < SMALLEST_DOT * row ? LARGEST_DOT * row : width;
   const counts = countTypes(column.types);
 
   return BRISTOL_TYPES.flatMap((type) =>

@@ -6,7 +6,6 @@ import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { MINUTE } from '@/domain/time';
 
-const heading = (name) => screen.queryByRole('heading', { name });
 const openCalendar = (phone) => openApp(phone, '/calendar');
 const swipe = (translationX) =>
   act(async () => fireGestureHandler(getByGestureTestId('month swipe'), [{ translationX }]));
@@ -62,6 +61,26 @@ describe('a day', () => {
     expect(control('Tue 3 Mar, meals only, no movement')).toBeSelected();
   });
 
+  it('takes a movement that was forgotten', async () => {
+    await openCalendar(await aPhone());
+    await tap('Tue 3 Mar, nothing logged');
+    await tap('Add movement');
+    await tap(/^Type 6/);
+    await tap('Save');
+
+    expect(control('Tue 3 Mar, worst: type 6')).toBeSelected();
+  });
+
+  it('loses its colour when its only movement is deleted', async () => {
+    const phone = await aPhone();
+    addMovement(phone.diary, '2026-03-10 08:00', 7);
+    await openCalendar(phone);
+    await tap('Type 7, watery, 08:00');
+    await tap('Delete');
+
+    expect(control('Tue 10 Mar, nothing logged, today')).toBeOnTheScreen();
+  });
+
   it('cannot be opened before it has come', async () => {
     await openCalendar(await aPhone());
 
@@ -103,14 +122,14 @@ describe('the month', () => {
     await openCalendar(await aPhone());
     await swipe(120);
 
-    expect(heading('February 2026')).toBeOnTheScreen();
+    expect(screen.getByText('February 2026')).toBeOnTheScreen();
   });
 
   it('does not turn past this one', async () => {
     await openCalendar(await aPhone());
     await swipe(-120);
 
-    expect(heading('March 2026')).toBeOnTheScreen();
+    expect(screen.getByText('March 2026')).toBeOnTheScreen();
     expect(control('Next month')).toBeDisabled();
   });
 
@@ -137,6 +156,35 @@ describe('the month', () => {
     await returnToApp(phone, 4 * MINUTE);
 
     expect(control('Wed 1 Apr, nothing logged, today')).toBeSelected();
+  });
+});
+
+describe('the year', () => {
+  it('counts each month’s days by their worst type', async () => {
+    const phone = await aPhone();
+    addMovement(phone.diary, '2026-01-05 08:00', 4);
+    addMovement(phone.diary, '2026-01-05 15:00', 7);
+    addMovement(phone.diary, '2026-01-31 08:00', 1);
+    await openCalendar(phone);
+    await tap(/Pick a month/);
+
+    expect(control(/^January 2026/)).toHaveAccessibleName(/1 hard, 0 normal, 1 loose/);
+  });
+
+  it('opens a month of an earlier year at its first day', async () => {
+    await openCalendar(await aPhone());
+    await tap(/Pick a month/);
+    await tap('Previous year');
+    await tap(/^July 2025/);
+
+    expect(control(/^Tue 1 Jul 2025/)).toBeSelected();
+  });
+
+  it('offers no month that is still to come', async () => {
+    await openCalendar(await aPhone());
+    await tap(/Pick a month/);
+
+    expect(control(/^April 2026/)).toBeDisabled();
   });
 });
 

@@ -48,6 +48,7 @@ export function DayCell({ habitDay, isOpen, isToCome, onPress }: DayCellProps): 
       style={[styles.cell, colours && { backgroundColor: colours.fill }]}
       onPress={onPress}
     >
+      {!colours && !isOpen && <View style={styles.emptyTile} />}
       {isOpen && <View style={styles.ring} />}
       <View style={isToday && styles.today}>
         <Text isStrong isTight isFigure style={{ color: isToday ? palette.onInk : mark }}>
@@ -74,6 +75,13 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: CORNER,
     borderWidth: RIM,
     borderColor: palette.card,
+  },
+  emptyTile: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: palette.hairline,
   },
   ring: {
     position: 'absolute',

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { Portal } from '@gorhom/portal';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -7,13 +8,17 @@ import { monthAround, plusMonths } from '@/domain/month';
 import type { Day } from '@/domain/time';
 import { dayInPattern } from '@/i18n/timeWords';
 import { Card } from '@/shared/atoms/Card';
-import { GlyphButton } from '@/shared/atoms/GlyphButton';
+import { Icon } from '@/shared/atoms/Icon';
 import { Text } from '@/shared/atoms/Text';
+import { Touchable } from '@/shared/atoms/Touchable';
+import { spokenRow } from '@/shared/components/rows/spokenRow';
 import { useServices } from '@/shared/providers/ServicesContext';
 import { useLanguage } from '@/shared/store/ambient';
-import { space } from '@/shared/theme/tokens';
+import { space, TOUCH_SIZE } from '@/shared/theme/tokens';
 import { MonthGrid } from './MonthGrid';
 import { MonthLegend } from './MonthLegend';
+import { TurnArrows } from './TurnArrows';
+import { YearSheet } from './YearSheet';
 
 /** How far a finger goes before it counts as a swipe or as a scroll of the page. */
 const SWIPE_START = 16;
@@ -32,6 +37,7 @@ export function MonthCard({ days, openDay, lastDay, onOpen }: MonthCardProps): R
   const { t } = useTranslation();
   const { feedback } = useServices();
   const language = useLanguage();
+  const [isPicking, setIsPicking] = useState(false);
   const isLastMonth = monthAround(openDay).last >= lastDay;
   const monthName = (day: Day): string => dayInPattern(day, t('calendar.monthPattern'), language);
 
@@ -39,6 +45,11 @@ export function MonthCard({ days, openDay, lastDay, onOpen }: MonthCardProps): R
     const sameDate = plusMonths(openDay, months);
     onOpen(sameDate > lastDay ? lastDay : sameDate);
     feedback.announce(monthName(sameDate));
+  }
+
+  function handlePick(day: Day): void {
+    setIsPicking(false);
+    onOpen(day);
   }
 
   const swipe = Gesture.Pan()
@@ -53,28 +64,39 @@ export function MonthCard({ days, openDay, lastDay, onOpen }: MonthCardProps): R
 
   return (
     <Card style={styles.card}>
-      <View style={styles.head}>
-        <GlyphButton
-          icon="chevron-back"
-          label={t('calendar.previousMonth')}
-          onPress={() => turn(-1)}
-        />
-        <Text role="heading" size="body" isStrong style={styles.month}>
-          {monthName(openDay)}
-        </Text>
-        <GlyphButton
-          icon="chevron-forward"
-          label={t('calendar.nextMonth')}
-          isDisabled={isLastMonth}
-          onPress={() => turn(1)}
-        />
-      </View>
+      <TurnArrows
+        backLabel={t('calendar.previousMonth')}
+        onwardLabel={t('calendar.nextMonth')}
+        isAtEnd={isLastMonth}
+        onTurn={turn}
+      >
+        <Touchable
+          label={spokenRow(monthName(openDay), t('calendar.year.open'))}
+          style={styles.month}
+          onPress={() => setIsPicking(true)}
+        >
+          <Text size="body" isStrong isTight>
+            {monthName(openDay)}
+          </Text>
+          <Icon name="chevron-down" size={14} tone="muted" />
+        </Touchable>
+      </TurnArrows>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View collapsable={false}>
           <MonthGrid days={days} openDay={openDay} lastDay={lastDay} onOpen={onOpen} />
         </View>
       </GestureDetector>
       <MonthLegend />
+      {isPicking && (
+        <Portal>
+          <YearSheet
+            openDay={openDay}
+            lastDay={lastDay}
+            onPick={handlePick}
+            onClose={() => setIsPicking(false)}
+          />
+        </Portal>
+      )}
     </Card>
   );
 }
@@ -82,6 +104,5 @@ export function MonthCard({ days, openDay, lastDay, onOpen }: MonthCardProps): R
 const styles = StyleSheet.create({
   // Narrow sides leave the seven days as wide as a thumb.
   card: { paddingTop: space.xs, paddingHorizontal: space.sm, paddingBottom: space.md, gap: 0 },
-  head: { flexDirection: 'row', alignItems: 'center' },
-  month: { flex: 1, textAlign: 'center' },
+  month: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -13,11 +13,12 @@ interface CountRowProps {
   line: HabitLine;
 }
 
-/** Movements a day under each column: a figure where one fits, else a bar. */
+/** Movements a day under each column: figures where they stand apart, else bars and zeros. */
 export function CountRow({ line: { columns, columnDays } }: CountRowProps): ReactElement {
   const palette = usePalette();
-  const hasRoom = columnDays === 1 && columns.every((column) => column.width >= DIGIT_WIDTH);
   const most = Math.max(1, ...columns.map((column) => column.perLoggedDay));
+  const hasRoom = ({ width, perLoggedDay }: LineColumn): boolean =>
+    columnDays === 1 && width >= (perLoggedDay === 0 ? 1 : 2) * DIGIT_WIDTH;
 
   const figure = ({ first, x, perLoggedDay }: LineColumn): ReactElement => (
     <Text key={first} x={x} y={BASELINE} textAnchor="middle" fill={palette.ink}>
@@ -35,6 +36,7 @@ export function CountRow({ line: { columns, columnDays } }: CountRowProps): Reac
         y={BASELINE - height}
         width={width}
         height={height}
+        rx={width / 4}
         fill={palette.outline}
       />
     );
@@ -45,7 +47,7 @@ export function CountRow({ line: { columns, columnDays } }: CountRowProps): Reac
       <Text x={-DIGITS_WIDTH} y={BASELINE}>
         #
       </Text>
-      {columns.map(hasRoom ? figure : bar)}
+      {columns.map((column) => (hasRoom(column) ? figure(column) : bar(column)))}
     </G>
   );
 }

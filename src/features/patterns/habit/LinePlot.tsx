@@ -13,8 +13,10 @@ import { AXIS_ROW_HEIGHT, DIGITS_WIDTH, PLOT_HEIGHT } from './plotFrame';
 /** A narrower gap is blank with no words in it. */
 const GAP_WORDS_WIDTH = 40;
 
-/** Over this many columns a dark line would hide the marks. */
+/** Over this many columns a dark line, or a rim around each mark, would hide the marks. */
 const CROWDED_COLUMNS = 60;
+
+const RIM_PART_OF_MARK = 0.08;
 
 interface LinePlotProps {
   line: HabitLine;
@@ -24,6 +26,7 @@ interface LinePlotProps {
 export function LinePlot({ line, width }: LinePlotProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  const isCrowded = line.columns.length > CROWDED_COLUMNS;
   const guideAt = (y: number): string =>
     line.stretches.map((stretch) => `M${stretch.left} ${y}h${stretch.width}`).join('');
 
@@ -47,7 +50,8 @@ export function LinePlot({ line, width }: LinePlotProps): ReactElement {
           <Path
             d={line.path}
             fill="none"
-            stroke={line.columns.length > CROWDED_COLUMNS ? palette.outline : palette.muted}
+            stroke={isCrowded ? palette.outline : palette.muted}
+            strokeWidth={isCrowded ? 0.5 : 1.25}
             strokeLinejoin="round"
           />
           {line.marks.map((mark, index) => (
@@ -60,7 +64,7 @@ export function LinePlot({ line, width }: LinePlotProps): ReactElement {
               rx={mark.width / 2}
               fill={TYPE_COLOURS[mark.type].fill}
               stroke={palette.card}
-              strokeWidth={mark.width / 12}
+              strokeWidth={isCrowded ? 0 : mark.width * RIM_PART_OF_MARK}
             />
           ))}
           <CountRow line={line} />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { countInBand } from '@/domain/bristol';
-import { habitFigures, type HabitDay } from '@/domain/habit/habitDays';
+import { countBands } from '@/domain/habit/countBands';
+import type { HabitDay } from '@/domain/habit/habitDays';
 import { daysBetween, type Period } from '@/domain/time';
 import { spokenRow } from '@/shared/components/rows/spokenRow';
 import { useTimeWords } from '@/shared/hooks/useTimeWords';
@@ -11,14 +11,11 @@ const GAPS_TO_SAY = 3;
 export function useSpokenLine(days: HabitDay[], gaps: Period[]): string {
   const { t } = useTranslation();
   const { date } = useTimeWords();
-  const { typeCounts } = habitFigures(days);
 
   const summary = t('habit.line.spoken', {
     first: date(days[0].day),
     last: date(days[days.length - 1].day),
-    hard: countInBand(typeCounts, 'hard'),
-    normal: countInBand(typeCounts, 'normal'),
-    loose: countInBand(typeCounts, 'loose'),
+    ...countBands(days.flatMap((day) => day.types)),
   });
   const gapWords = ({ first, last }: Period): string =>
     t('habit.line.spokenGap', {
