@@ -4,13 +4,21 @@ import type { Scene, Stage } from '../Scene';
 type Step = (stage: Stage) => Promise<void>;
 
 const previousMonth: Step = ({ tap, t }) => tap(t('calendar.previousMonth'));
-const lastYear: Step = async ({ tap, t }) => {
-  await tap(new RegExp(t('calendar.year.open')));
-  await tap(t('calendar.year.previous'));
-};
 const wholeDiary: Step = ({ tap, t }) => tap(t('habit.range.all'));
 const ring: Step = ({ tap, t }) => tap(t('habit.view.ring'));
-const touchADay: Step = ({ page }) => page.getByRole('slider').tap({ position: { x: 280, y: 90 } });
+
+async function slideRight({ page: { mouse } }: Stage): Promise<void> {
+  await mouse.move(120, 360);
+  await mouse.down();
+  await mouse.move(313, 360, { steps: 6 });
+  await mouse.up();
+}
+
+/** The scenes are set in January, so one swipe reaches last year. */
+async function lastYear(stage: Stage): Promise<void> {
+  await slideRight(stage);
+  await stage.tap(new RegExp(stage.t('calendar.year.open')));
+}
 
 function lastDays(days: number): Step {
   return ({ tap, t }) => tap(t('habit.range.days', { days }));
@@ -35,7 +43,7 @@ export const historyScenes: Scene[] = [
   { name: 'calendar-first', diary: 'first', path: '/calendar' },
   { name: 'calendar-empty', diary: 'empty', path: '/calendar' },
   habitScene('habit-line', 'sample'),
-  habitScene('habit-day', 'sample', lastDays(30), touchADay),
+  habitScene('habit-day', 'sample', lastDays(30), slideRight),
   habitScene('habit-months', 'years', lastDays(180)),
   habitScene('habit-years', 'years', wholeDiary),
   habitScene('habit-ring', 'sample', ring),

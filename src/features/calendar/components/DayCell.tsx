@@ -14,9 +14,9 @@ import { radius, space } from '@/shared/theme/tokens';
 import { TYPE_COLOURS } from '@/shared/theme/typeColours';
 import { MealsOnlyDot } from './MealsOnlyDot';
 
-/** The rim has the card's colour: it parts the days, and is still theirs to touch. */
-const RIM = 3;
-const CORNER = radius.control + RIM;
+/** Parts the days, and is still theirs to touch. */
+const MARGIN = 2;
+const RING_REACH = 3;
 
 interface DayCellProps {
   habitDay: HabitDay;
@@ -45,6 +45,7 @@ export function DayCell({ habitDay, isOpen, isToCome, onPress }: DayCellProps): 
       )}
       aria-selected={isOpen}
       disabled={isToCome}
+      hitSlop={MARGIN}
       style={[styles.cell, colours && { backgroundColor: colours.fill }]}
       onPress={onPress}
     >
@@ -72,9 +73,8 @@ const useStyles = themedStyles((palette) => ({
     flexGrow: 1,
     alignItems: 'center',
     paddingVertical: space.xs,
-    borderRadius: CORNER,
-    borderWidth: RIM,
-    borderColor: palette.card,
+    margin: MARGIN,
+    borderRadius: radius.control,
   },
   emptyTile: {
     position: 'absolute',
@@ -85,8 +85,8 @@ const useStyles = themedStyles((palette) => ({
   },
   ring: {
     position: 'absolute',
-    inset: -RIM,
-    borderRadius: CORNER,
+    inset: -RING_REACH,
+    borderRadius: radius.control + RING_REACH,
     borderWidth: 2,
     borderColor: palette.ink,
   },

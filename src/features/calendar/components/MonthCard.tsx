@@ -57,7 +57,8 @@ export function MonthCard({ days, openDay, lastDay, onOpen }: MonthCardProps): R
     .runOnJS(true)
     .activeOffsetX([-SWIPE_START, SWIPE_START])
     .failOffsetY([-SWIPE_START, SWIPE_START])
-    .onEnd(({ translationX }) => {
+    .onEnd(({ translationX }, wasFinished) => {
+      if (!wasFinished) return;
       if (translationX > SHORTEST_SWIPE) turn(-1);
       if (translationX < -SHORTEST_SWIPE && !isLastMonth) turn(1);
     });
