@@ -19,9 +19,11 @@ export function usualMeals({ meals, foods }: Eating, slot: Slot): UsualMeal[] {
   const inSlot = meals.filter(
     (meal) => meal.slot === slot && meal.foodIds.some((id) => offerable.has(id)),
   );
-  const newestFirst = [
-    ...groupedBy(inSlot, (meal) => [...meal.foodIds].sort().join()).values(),
-  ].map((same) => ({ latest: same[0], count: same.length }));
+  const byFoods = groupedBy(inSlot, (meal) => [...meal.foodIds].sort().join());
+  const newestFirst = [...byFoods.values()].map((same) => ({
+    latest: same[0],
+    count: same.length,
+  }));
   const ranked = [...newestFirst].sort(
     (a, b) => b.count - a.count || b.latest.eatenAt - a.latest.eatenAt,
   );

@@ -10,6 +10,7 @@ import { ChipStrip } from '@/shared/atoms/ChipGroups';
 import { Text } from '@/shared/atoms/Text';
 import { GroupHeading } from '@/shared/components/page/GroupHeading';
 import { useDiaryQuery } from '@/shared/hooks/useDiaryQuery';
+import { useIsShortScreen } from '@/shared/hooks/useIsShortScreen';
 import { useDiary } from '@/shared/providers/DiaryContext';
 import { space } from '@/shared/theme/tokens';
 import type { MealForm } from '../hooks/useMealForm';
@@ -23,6 +24,7 @@ interface FoodSuggestionsProps {
 export function FoodSuggestions({ form }: FoodSuggestionsProps): ReactNode {
   const { t } = useTranslation();
   const diary = useDiary();
+  const isShort = useIsShortScreen();
   const { text, slot, foods, removedFoods } = form.settled;
   const { cursor, expectText } = useTypingCursor(text);
   const suggestions = useDiaryQuery(readSuggestions, { text, slot, foods, removedFoods, cursor });
@@ -45,8 +47,8 @@ export function FoodSuggestions({ form }: FoodSuggestionsProps): ReactNode {
 
   if (form.knownFoods.length === 0) return null;
   return (
-    <View>
-      <GroupHeading title={title()} />
+    <View style={isShort && styles.headless}>
+      {!isShort && <GroupHeading title={title()} />}
       {/* New chips get a new strip, which starts at its likeliest end. */}
       <ChipStrip key={suggestions.map(({ name }) => name).join()}>
         {suggestions.map((suggestion) => (
@@ -71,5 +73,6 @@ export function FoodSuggestions({ form }: FoodSuggestionsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  headless: { paddingTop: space.sm },
   none: { minHeight: CHIP_HEIGHT, justifyContent: 'center', paddingHorizontal: space.xs },
 });

@@ -1,7 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { FIRST_MEAL_COUNT, searchDiary } from '@/diary/meals/searchDiary';
 import { readFoodMap } from '@/diary/patterns/readFoodMap';
 import { CardSlice } from '@/shared/atoms/Card';
@@ -84,7 +83,6 @@ export function FoundList({ query, onBack }: FoundListProps): ReactElement {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={pageStyles.content}
       ListEmptyComponent={<NothingFound query={query} />}
-      onScrollBeginDrag={Keyboard.dismiss}
       onEndReached={handleEndReached}
     />
   );

@@ -41,7 +41,7 @@ export function MealSearch({ children }: PropsWithChildren): ReactElement {
           {children}
         </View>
         {shownQuery !== undefined && (
-          <View style={[StyleSheet.absoluteFill, styles.results]}>
+          <View style={[StyleSheet.absoluteFill, styles.results]} onTouchStart={Keyboard.dismiss}>
             <FoundList query={shownQuery} onBack={handleCancel} />
           </View>
         )}

@@ -8,7 +8,6 @@ export const foods = {
   mealCount_other: '{{count}} meals',
   recentMealCount: '{{recent}} lately, {{total}} in all',
   hidden: 'hidden',
-  looseCount: '{{loose}} of {{followed}} loose',
   later: '{{span}} later',
   everyMeal: 'Every meal',
   search: 'Search foods',

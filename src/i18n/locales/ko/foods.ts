@@ -10,7 +10,6 @@ export const foods: typeof english = {
   mealCount_other: '{{count}}번',
   recentMealCount: '최근 {{recent}}번, 전체 {{total}}번',
   hidden: '숨김',
-  looseCount: '{{followed}}번 중 묽은 변 {{loose}}번',
   later: '{{span}} 후',
   everyMeal: '이 음식을 먹은 식사',
   search: '음식 검색',

@@ -7,9 +7,9 @@ import { Text } from '../../atoms/Text';
 import { Touchable } from '../../atoms/Touchable';
 import { useOpenFood } from '../../hooks/useOpenFood';
 import { useTimeWords } from '../../hooks/useTimeWords';
+import { space } from '../../theme/tokens';
 import { StandingBadge } from '../map/StandingBadge';
 import { spokenRow } from '../rows/spokenRow';
-import { space } from '../../theme/tokens';
 
 interface ListedFoodRowProps {
   listed: ListedFood;
@@ -32,7 +32,7 @@ export function ListedFoodRow({ listed: { food, count }, map }: ListedFoodRowPro
   ];
   const evidence = stat?.evidence
     ? [
-        t('foods.looseCount', { loose: stat.loose, followed: stat.followed }),
+        t('map.row.loose', { loose: stat.loose, followed: stat.followed }),
         t(`verdict.evidence.${stat.evidence}`),
       ]
     : [];
