@@ -50,8 +50,6 @@ export const foodsScenes: Scene[] = [
     path: '/',
     steps: search({ en: 'durian', ko: '두리안' }),
   },
-  { name: 'foods-all', diary: 'sample', path: '/foods' },
-  { name: 'foods-all-empty', diary: 'empty', path: '/foods' },
   { name: 'foods-detail', diary: 'sample', path: '/', steps: openLatte },
   { name: 'foods-missing', diary: 'empty', path: '/food/gone' },
   { name: 'foods-options', diary: 'sample', path: '/', steps: renameAndReopen },
@@ -63,4 +61,6 @@ export const foodsScenes: Scene[] = [
     path: '/meal/new',
     steps: write({ en: 'Toast with b', ko: '밥이랑 ㄱ' }),
   },
+  { name: 'foods-all', diary: 'sample', path: '/foods' },
+  { name: 'foods-all-empty', diary: 'empty', path: '/foods' },
 ];

@@ -29,8 +29,10 @@ export const readLoggedFoods = oncePerRevision((diary): LoggedFood[] => {
       lastEatenAt: sql<Instant>`max(${meals.eatenAt})`,
       lastDay: sql<Day>`max(${meals.day})`,
     })
-    .from(mealFoods)
-    .innerJoin(meals, eq(meals.id, mealFoods.mealId))
+    .from(meals)
+    // A cross join keeps this order of tables, which reads each meal once and in sequence.
+    .crossJoin(mealFoods)
+    .where(eq(mealFoods.mealId, meals.id))
     .groupBy(mealFoods.foodId)
     .all();
   const totalsById = new Map(rows.map((row) => [row.id, row]));

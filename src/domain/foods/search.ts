@@ -14,12 +14,14 @@ export function matching<T extends Findable>(items: readonly T[], query: string)
   return items.filter(({ words }) => patterns.every((pattern) => pattern.test(words)));
 }
 
-/** As `matching`, but "rice" gives rice cake before liquorice. */
+/** As `matching`, but "rice" gives rice, then rice cake, and then liquorice. */
 export function closestFirst<T extends Findable>(items: readonly T[], query: string): T[] {
   const found = matching(items, query);
+  const name = folded(tidyFoodName(query));
   const starts = wordsOf(query).flatMap(formsOf).map(wordStartOf);
-  const closest = found.filter(({ words }) => starts.some((start) => start.test(words)));
-  return [...new Set([...closest, ...found])];
+  const named = found.filter(({ words }) => words.split('\n').includes(name));
+  const begun = found.filter(({ words }) => starts.some((start) => start.test(words)));
+  return [...new Set([...named, ...begun, ...found])];
 }
 
 /** A comma between two words is a pause, as it is in a meal. */

@@ -153,6 +153,15 @@ describe('Food Detail', () => {
     expect(heading('oat latte')).toBeOnTheScreen();
   });
 
+  it('forgets an old name when asked', async () => {
+    await openFood('latte');
+    await renameTo('Oat latte');
+    await tap('Food options');
+    await tap('Forget the name latte');
+
+    expect(findFoodId(phone.diary, 'latte')).toBeUndefined();
+  });
+
   it('says so when the new name cannot be saved', async () => {
     await openFood('latte');
     refuseInserts(phone.database, 'food_aliases');
@@ -182,6 +191,15 @@ describe('Food Detail', () => {
 
     expect(heading('latte')).toBeOnTheScreen();
     expect(labels(/15:00/)).toHaveLength(2);
+  });
+
+  it('offers a like name first for a merge', async () => {
+    addMeal(phone.diary, '2026-03-06 15:00', 'Oat latte');
+    await openFood('oat latte');
+    await tap('Food options');
+    await tap(/^Merge/);
+
+    expect(labels(/, \d+ meals?$/).slice(0, 2)).toEqual(['latte, 1 meal', 'toast, 2 meals']);
   });
 
   it('hides the food from the frequent ones', async () => {

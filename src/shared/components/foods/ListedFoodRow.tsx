@@ -26,7 +26,7 @@ export function ListedFoodRow({ listed: { food, count }, map }: ListedFoodRowPro
   const facts = [
     count === 0 || count === food.mealCount
       ? t('foods.mealCount', { count: food.mealCount })
-      : t('foods.recentMealCount', { recent: count, total: food.mealCount }),
+      : t('foods.recentMealCount', { count, total: food.mealCount }),
     words.day(food.lastDay),
     ...(food.isHidden ? [t('foods.hidden')] : []),
   ];
@@ -59,7 +59,7 @@ export function ListedFoodRow({ listed: { food, count }, map }: ListedFoodRowPro
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  row: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.md },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   name: { flex: 1 },
 });
