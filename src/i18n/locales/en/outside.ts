@@ -20,8 +20,8 @@ export const outside = {
     widgets: {
       steps: [
         'Touch and hold an empty spot on the Home Screen.',
-        'Tap Edit, then Add Widget, and find Afterfork.',
-        'Add a widget. One tap on it logs for now, without opening the app.',
+        'Tap + or Edit, then find Afterfork among the widgets.',
+        'Add a widget. One tap on it saves an entry, without opening the app.',
       ],
       note: 'Widgets need iOS 17. They show no history. The drink is your favourite, or else the one that you log most.',
     },
@@ -31,7 +31,7 @@ export const outside = {
         { say: 'Log a bathroom visit in Afterfork', result: 'Siri asks for the type.' },
         { say: 'Log Type 4 in Afterfork', result: 'Siri saves it straight away.' },
       ],
-      note: 'Siri needs to be set to English, and the app stays closed. Siri may send what you say to Apple.',
+      note: 'These work with the app closed, when Siri is set to English. Siri may send what you say to Apple.',
     },
     camera: {
       steps: [
@@ -47,7 +47,7 @@ export const outside = {
       steps: [
         'Touch and hold an empty spot on the home screen.',
         'Tap Widgets, and find Afterfork.',
-        'Drag a widget into place. One tap on it logs for now, without opening the app.',
+        'Drag a widget into place. One tap on it saves an entry, without opening the app.',
       ],
       note: 'Widgets show no history. The drink is your favourite, or else the one that you log most. Other apps can see what a widget shows.',
     },
