@@ -4,13 +4,13 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { readMovementPage } from '@/diary/movements/readMovements';
-import { CardSlice } from '@/shared/atoms/Card';
-import { MovementRow } from '@/shared/components/entries/MovementRow';
+import { groupedBy } from '@/domain/collections';
+import type { Movement } from '@/domain/movement';
+import type { Day } from '@/domain/time';
 import { BlankSlate } from '@/shared/components/page/BlankSlate';
-import { DayHeading } from '@/shared/components/page/DayHeading';
 import { useDiaryPages } from '@/shared/hooks/useDiaryPages';
-import { GUTTER, space } from '@/shared/theme/tokens';
-import { movementListItems, type MovementListItem } from '../movementListItems';
+import { GUTTER } from '@/shared/theme/tokens';
+import { MovementDay } from './MovementDay';
 import { TOAST_CLEARANCE } from './UndoToast';
 
 interface MovementListProps {
@@ -20,28 +20,15 @@ interface MovementListProps {
 export function MovementList({ onOpenGuide }: MovementListProps): ReactElement {
   const { t } = useTranslation();
   const { entries, readMore } = useDiaryPages(readMovementPage);
-  const list = useRef<FlashListRef<MovementListItem>>(null);
+  const list = useRef<FlashListRef<[Day, Movement[]]>>(null);
   useScrollToTop(list);
 
   return (
     <FlashList
       ref={list}
-      data={movementListItems(entries)}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.kind}
-      renderItem={({ item, index }) =>
-        item.kind === 'day' ? (
-          <DayHeading
-            day={item.day}
-            summary={t('stool.movements', { count: item.count })}
-            style={index === 0 && styles.firstHeading}
-          />
-        ) : (
-          <CardSlice isFirst={item.isFirst} isLast={item.isLast}>
-            <MovementRow movement={item.movement} />
-          </CardSlice>
-        )
-      }
+      data={[...groupedBy(entries, (movement) => movement.day)]}
+      keyExtractor={([day]) => day}
+      renderItem={({ item: [day, movements] }) => <MovementDay day={day} movements={movements} />}
       // Holding the old rows in place would leave a new movement above the top edge.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
@@ -60,5 +47,4 @@ export function MovementList({ onOpenGuide }: MovementListProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingBottom: TOAST_CLEARANCE },
-  firstHeading: { paddingTop: space.sm },
 });

@@ -36,7 +36,7 @@ export function TypeButton({ type, isChosen, onPress }: TypeButtonProps): ReactE
       style={[styles.button, !isChoice && styles.tall, { backgroundColor: fill }]}
       onPress={() => onPress(type)}
     >
-      <BristolDrawing type={type} width={30} colour={mark} />
+      <BristolDrawing type={type} width={28} colour={mark} />
       <Text size="heading" isStrong isTight isFigure style={{ color: mark }}>
         {type}
       </Text>

@@ -57,7 +57,7 @@ export function UndoToast(): ReactNode {
 }
 
 const useStyles = themedStyles((palette) => ({
-  // Where one line is too short, the buttons wrap under the message and stay whole.
+  // In large text the buttons wrap under the message and stay whole.
   toast: {
     position: 'absolute',
     left: space.md,
@@ -74,7 +74,7 @@ const useStyles = themedStyles((palette) => ({
   },
   message: {
     flexGrow: 1,
-    flexShrink: 1,
+    flexBasis: '50%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,12 +7,13 @@ import { Text } from '@/shared/atoms/Text';
 import { Touchable } from '@/shared/atoms/Touchable';
 import { StandingBadge } from '@/shared/components/map/StandingBadge';
 import { spokenRow } from '@/shared/components/rows/spokenRow';
+import { useOpenFood } from '@/shared/hooks/useOpenFood';
 import { useTimeWords } from '@/shared/hooks/useTimeWords';
 import { space } from '@/shared/theme/tokens';
 
 export function FoodBeforeRow({ stat, gap }: FoodBefore): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openFood = useOpenFood();
   const { food, standing } = stat;
   const before = t('stool.before.gap', { span: useTimeWords().span(gap) });
   // Alone, "often loose" blames innocent foods, and "fine so far" hides hard stools.
@@ -24,7 +24,7 @@ export function FoodBeforeRow({ stat, gap }: FoodBefore): ReactElement {
     <Touchable
       label={spokenRow(food.name, before, t(`verdict.standing.${standing}`), counts)}
       style={styles.row}
-      onPress={() => router.navigate({ pathname: '/food/[id]', params: { id: food.id } })}
+      onPress={() => openFood(food.id)}
     >
       <View style={styles.line}>
         <View style={styles.words}>
@@ -48,15 +48,9 @@ export function FoodBeforeRow({ stat, gap }: FoodBefore): ReactElement {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.xs,
-  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   words: {
-    flexShrink: 1,
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -8,7 +8,7 @@ import { MomentField } from '@/shared/components/fields/MomentField';
 import { GroupHeading } from '@/shared/components/page/GroupHeading';
 import { StoolPhotos } from '@/shared/components/photos/StoolPhotos';
 import { Sheet } from '@/shared/components/sheet/Sheet';
-import type { MovementToOpen } from '@/shared/store/overlays';
+import { useOverlays, type MovementToOpen } from '@/shared/store/overlays';
 import { BeforeThis } from './BeforeThis';
 import { ColourField } from './ColourField';
 import { DetailsFooter } from './DetailsFooter';
@@ -28,6 +28,8 @@ export function MovementDetails({ opened }: MovementDetailsProps): ReactElement 
   const type = draft.bristol ?? undefined;
   // The one doctor line stands under the answer that brought it, where the user is looking.
   const isColourForADoctor = isWorthTellingADoctor({ colour: draft.colour, symptoms: [] });
+  // A portal closes one render late, in which Save would wait for the whole map to be redone.
+  const isClosing = useOverlays((overlays) => overlays.movement === undefined);
 
   return (
     <Sheet
@@ -68,12 +70,12 @@ export function MovementDetails({ opened }: MovementDetailsProps): ReactElement 
         photos={draft.photos}
         onChange={(photos) => set({ photos })}
       />
-      <BeforeThis at={settled.at} />
+      {!isClosing && <BeforeThis at={settled.at} />}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   // Low enough to fit between the head and Save on a small phone with its keyboard up.
-  note: { minHeight: 48, maxHeight: 104 },
+  note: { minHeight: 48, maxHeight: 96 },
 });

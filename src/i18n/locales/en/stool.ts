@@ -7,7 +7,7 @@ export const stool = {
   badLink: 'That link has no type from 1 to 7, so nothing was saved. Tap a type to log it.',
   empty: {
     title: 'No movements yet',
-    hint: 'Tap the type that looks closest. Colour, symptoms and a photo can wait.',
+    hint: 'Tap the type that looks closest. Colour and symptoms can wait.',
     action: 'See the seven types',
   },
   guide: {
