@@ -43,9 +43,10 @@ export function completionsOf(text: string, eating: Eating, occasion: Occasion):
   const completions = starts.flatMap((start) => {
     const typed = folded(text.slice(start));
     const nameStart = new RegExp(`^${typedPattern(typed)}`, 'm');
-    return [nameStart, wordStartOf(typed)]
-      .flatMap((pattern) => foods.filter(({ words }) => pattern.test(words)))
-      .map(({ food }) => ({ food, start }));
+    const wordStart = wordStartOf(typed);
+    const found = foods.filter(({ words }) => wordStart.test(words));
+    const begun = found.filter(({ words }) => nameStart.test(words));
+    return [...begun, ...found].map(({ food }) => ({ food, start }));
   });
   return distinctBy(completions, ({ food }) => food.id).slice(0, SUGGESTION_COUNT);
 }

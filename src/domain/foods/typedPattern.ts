@@ -24,10 +24,18 @@ export function folded(text: string): string {
   );
 }
 
+// The editor asks about the same foods on every keystroke.
+const spellingsByFood = new WeakMap<EatenFood, string>();
+
 /** A food's name and aliases, one a line, and each closed up too: "icecream", "김치찌개". */
-export function spellingsOf({ name, aliases }: EatenFood): string {
-  const spellings = [name, ...aliases].map(folded);
-  return [...new Set([...spellings, ...spellings.map(keyOfTidyName)])].join('\n');
+export function spellingsOf(food: EatenFood): string {
+  let lines = spellingsByFood.get(food);
+  if (lines === undefined) {
+    const names = [food.name, ...food.aliases].map(folded);
+    lines = [...new Set([...names, ...names.map(keyOfTidyName)])].join('\n');
+    spellingsByFood.set(food, lines);
+  }
+  return lines;
 }
 
 /** A regular expression's source for what folded text, still being typed, may be the start of. */

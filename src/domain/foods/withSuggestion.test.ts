@@ -1,5 +1,9 @@
+import * as fc from 'fast-check';
 import { withoutFood, withText } from '../draft/draftFoods';
 import { BLANK_DRAFT } from '../draft/mealDraft';
+import { listedEnglishFoods } from '../parser/english/englishNames';
+import { foodKey, tidyFoodName } from '../parser/foodName';
+import { listedKoreanFoods } from '../parser/korean/koreanNames';
 import { cursorAfterEdit } from './suggestions';
 import { withSuggestion } from './withSuggestion';
 
@@ -15,6 +19,7 @@ describe('a suggested food', () => {
     ['toast', 'butter', 'toast, butter'],
     ['toast, ', 'butter', 'toast, butter'],
     ['Toast with', 'butter', 'Toast with butter'],
+    ['Had', 'toast', 'Had toast'],
     ['toast +', 'jam', 'toast + jam'],
     ['toast\n', 'jam', 'toast\njam'],
     ['toast', 'mac and cheese', 'toast, mac and cheese'],
@@ -23,6 +28,18 @@ describe('a suggested food', () => {
     ['사과', '김치', '사과, 김치'],
   ])('after %j, %s reads %j', (text, name, written) => {
     expect(tapped(text, { name }).text).toBe(written);
+  });
+
+  it('always becomes a chip, and leaves the others as they are', () => {
+    const listed = fc.constantFrom(...listedEnglishFoods(), ...listedKoreanFoods());
+    const taps = fc.uniqueArray(listed.map(tidyFoodName), { selector: foodKey, maxLength: 4 });
+    const property = fc.property(taps, (names) => {
+      const known = names.map((name) => ({ name }));
+      const draft = known.reduce((soFar, food) => withSuggestion(soFar, food, known), BLANK_DRAFT);
+
+      expect(chipsOf(draft).sort()).toEqual([...names].sort());
+    });
+    fc.assert(property, { seed: 5, numRuns: 200 });
   });
 
   it('is added as a chip alone where the sentence would deny it', () => {

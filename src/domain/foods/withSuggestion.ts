@@ -35,7 +35,7 @@ function leadingOn({ text, foods }: MealDraft): string {
   if (text.endsWith('\n')) return text;
   // 사과 ends like 밥과, but is a food.
   const isOpen = OPEN_ENDING.test(words) && !foods.some((food) => words.endsWith(food.name));
-  return isOpen ? `${words} ` : `${words}, `;
+  return isOpen || foods.length === 0 ? `${words} ` : `${words}, `;
 }
 
 function namesOf({ foods }: MealDraft): string {
