@@ -19,6 +19,11 @@ async function openLatte(stage: Stage): Promise<void> {
   await stage.tap(new RegExp(`^${LATTE[stage.language]}, `));
 }
 
+async function openLatestMeal(stage: Stage): Promise<void> {
+  await openLatte(stage);
+  await stage.tap(/\d:\d\d/);
+}
+
 async function openOptions(stage: Stage): Promise<void> {
   await openLatte(stage);
   await stage.tap(stage.t('foods.menu.open'));
@@ -61,6 +66,7 @@ export const foodsScenes: Scene[] = [
     path: '/meal/new',
     steps: write({ en: 'Toast with b', ko: '밥이랑 ㄱ' }),
   },
+  { name: 'foods-log-again', diary: 'sample', path: '/', steps: openLatestMeal },
   { name: 'foods-all', diary: 'sample', path: '/foods' },
   { name: 'foods-all-empty', diary: 'empty', path: '/foods' },
 ];

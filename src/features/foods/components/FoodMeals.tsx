@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,6 +22,7 @@ interface FoodMealsProps {
 /** What followed a food, over every meal that holds it. */
 export function FoodMeals({ food }: FoodMealsProps): ReactElement {
   const { t } = useTranslation();
+  const isShown = useIsFocused();
   const map = useDiaryQuery(readFoodMap);
   const { entries, readMore } = useDiaryPages(readFoodMealPage, food.id);
 
@@ -45,7 +47,8 @@ export function FoodMeals({ food }: FoodMealsProps): ReactElement {
           />
         </View>
       }
-      onEndReached={readMore}
+      // A covered list can measure as empty, and so as always at its end.
+      onEndReached={isShown ? readMore : undefined}
     />
   );
 }

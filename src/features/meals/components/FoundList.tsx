@@ -40,7 +40,7 @@ export function FoundList({ query, onBack }: FoundListProps): ReactElement {
   };
 
   function handleEndReached(): void {
-    if (meals.length < mealCount) setWidened({ ...limits, meals: 2 * limits.meals });
+    if (meals.length === limits.meals) setWidened({ ...limits, meals: 2 * limits.meals });
   }
 
   function renderItem({ item }: { item: FoundItem }): ReactElement {
