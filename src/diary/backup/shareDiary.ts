@@ -5,11 +5,11 @@ import { photosIn } from '@/domain/backup/diaryCopy';
 import { diaryJsonPieces } from '@/domain/backup/diaryJsonPieces';
 import { DIARY_FILE_NAME, JSON_BYTE_LIMIT, PHOTO_FOLDER } from '@/domain/backup/format';
 import { zipWriter } from '@/domain/backup/zip/zipWriter';
-import { livedDay } from '@/domain/time';
 import type { OutgoingFile } from '@/services/FileExchange';
 import type { Services } from '@/services/Services';
 import type { Diary } from '../Diary';
 import { changeSettings } from '../settings';
+import { todayIn } from '../today';
 import { readDiaryCopy } from './readDiaryCopy';
 import { stepper, type Watcher } from './slowWork';
 
@@ -21,7 +21,7 @@ export async function shareAsJson(
   const pieces = diaryJsonPieces(readDiaryCopy(diary));
   const step = stepper(diary, watcher, pieces.length);
 
-  await fillAndShare(files.create(datedName(diary, 'diary'), 'json'), async (sink) => {
+  await fillAndShare(files.create(`afterfork-diary-${todayIn(diary)}`, 'json'), async (sink) => {
     for (const piece of pieces) {
       sink(strToU8(piece));
       await step();
@@ -42,7 +42,7 @@ export async function shareAsZip(
   const step = stepper(diary, watcher, pieces.length + photos.length);
   let missingPhotos = 0;
 
-  await fillAndShare(files.create(datedName(diary, 'backup'), 'zip'), async (sink) => {
+  await fillAndShare(files.create(`afterfork-backup-${todayIn(diary)}`, 'zip'), async (sink) => {
     const zip = zipWriter(sink);
     const json = zip.add(DIARY_FILE_NAME);
     const appendJson = withinRestoreLimit(json.append);
@@ -66,11 +66,6 @@ export async function shareAsZip(
 
   if (!erasure.aborted) changeSettings(diary, { lastBackupAt: copy.exportedAt });
   return { missingPhotos };
-}
-
-function datedName(diary: Diary, subject: string): string {
-  const { at, utcOffset } = diary.now();
-  return `afterfork-${subject}-${livedDay(at, utcOffset)}`;
 }
 
 async function fillAndShare(

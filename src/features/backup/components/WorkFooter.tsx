@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/shared/atoms/Button';
 import { ErrorLine } from '@/shared/atoms/ErrorLine';
 import { ProgressBar } from '@/shared/atoms/ProgressBar';
+import { TextButton } from '@/shared/atoms/TextButton';
+import { space } from '@/shared/theme/tokens';
 import { faultWords } from '../faultWords';
 import type { SlowWork } from '../hooks/useSlowWork';
 
@@ -13,23 +16,28 @@ interface WorkFooterProps {
   failed: string;
 }
 
-/** The button that starts slow work, which gives way to its progress and Cancel. */
+/** The button that starts slow work, under its progress or what went wrong. */
 export function WorkFooter({ work, action, working, failed }: WorkFooterProps): ReactElement {
   const { t } = useTranslation();
   const { state, start, cancel } = work;
 
-  if (state.step === 'working') {
-    return (
-      <>
-        <ProgressBar label={working} share={state.share} />
-        <Button label={t('common.cancel')} look="outlined" onPress={cancel} />
-      </>
-    );
-  }
   return (
     <>
+      {state.step === 'working' && (
+        <View style={styles.working}>
+          <View style={styles.bar}>
+            <ProgressBar label={working} share={state.share} />
+          </View>
+          <TextButton label={t('common.cancel')} onPress={cancel} />
+        </View>
+      )}
       {state.step === 'failed' && <ErrorLine message={faultWords(t, state.error) ?? failed} />}
-      <Button label={action} onPress={start} />
+      <Button label={action} isBusy={state.step === 'working'} onPress={start} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  working: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  bar: { flex: 1 },
+});

@@ -36,7 +36,7 @@ export default function JsonExportScreen(): ReactElement {
       <PageScroll>
         <GroupHeading title={t('backup.onThisPhone')} />
         <TallyCard tally={tally} />
-        <GroupHeading title={t('backup.theFile')} />
+        <GroupHeading title={t('backup.json.about')} />
         <RowCard>
           <FactRow
             icon="code-slash-outline"

@@ -58,7 +58,16 @@ export default function MakeBackupScreen(): ReactElement {
             </Text>
           )}
         </TallyCard>
-        <GroupHeading title={t('backup.theFile')} />
+        <GroupHeading title={t('backup.zip.haveOne')} />
+        <RowCard>
+          <MenuRow
+            icon="download-outline"
+            title={t('backup.restore.title')}
+            detail={t('backup.restore.detail')}
+            onPress={() => router.navigate('/restore')}
+          />
+        </RowCard>
+        <GroupHeading title={t('backup.zip.about')} />
         <RowCard>
           <FactRow
             icon="archive-outline"
@@ -72,15 +81,6 @@ export default function MakeBackupScreen(): ReactElement {
           />
         </RowCard>
         <Footnote>{t('backup.unlocked')}</Footnote>
-        <GroupHeading title={t('backup.zip.haveOne')} />
-        <RowCard>
-          <MenuRow
-            icon="download-outline"
-            title={t('backup.restore.title')}
-            detail={t('backup.restore.detail')}
-            onPress={() => router.navigate('/restore')}
-          />
-        </RowCard>
       </PageScroll>
     </PushedPage>
   );

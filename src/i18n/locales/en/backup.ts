@@ -1,6 +1,5 @@
 export const backup = {
   onThisPhone: 'On this phone',
-  theFile: 'The file',
   tally: {
     meals_one: 'meal',
     meals_other: 'meals',
@@ -15,6 +14,7 @@ export const backup = {
   unlocked: 'The file has no password. Anyone who has it can read your diary.',
   json: {
     title: 'Export JSON',
+    about: 'In the file',
     holds: 'Your raw data, as plain text',
     holdsDetail: 'Every entry and food, with places, readings, health figures and settings.',
     noPhotos: 'Photos are listed, not included',
@@ -27,11 +27,12 @@ export const backup = {
     madeToday: 'Last file made today',
     madeDaysAgo_one: 'Last file made yesterday',
     madeDaysAgo_other: 'Last file made {{count}} days ago',
+    about: 'About backups',
     whole: 'One file holds it all',
     wholeDetail: 'Your whole diary and its photos, in a zip.',
     elsewhere: 'Keep it off this phone',
     elsewhereDetail: 'There is no cloud copy, so a lost phone takes the diary with it.',
-    haveOne: 'Already have one?',
+    haveOne: 'Already have a backup?',
     madeDetail: 'Afterfork can’t tell whether it was saved. Check that it is where you sent it.',
     missingPhotos_one: '{{count}} photo couldn’t be read, so it is not in the file. Its entry is.',
     missingPhotos_other:

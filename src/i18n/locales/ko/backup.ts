@@ -2,7 +2,6 @@ import type { backup as english } from '../en/backup';
 
 export const backup: typeof english = {
   onThisPhone: '이 휴대폰의 기록',
-  theFile: '파일 안내',
   tally: {
     meals_one: '식사',
     meals_other: '식사',
@@ -17,6 +16,7 @@ export const backup: typeof english = {
   unlocked: '파일에는 암호가 없어요. 파일이 있으면 누구나 기록을 볼 수 있어요.',
   json: {
     title: 'JSON 내보내기',
+    about: '파일에 담기는 내용',
     holds: '원본 데이터를 텍스트로 담아요',
     holdsDetail: '모든 기록과 음식, 장소, 해설, 건강 데이터, 설정이 들어가요.',
     noPhotos: '사진은 목록만 들어가요',
@@ -29,6 +29,7 @@ export const backup: typeof english = {
     madeToday: '마지막 파일 생성: 오늘',
     madeDaysAgo_one: '마지막 파일 생성: 어제',
     madeDaysAgo_other: '마지막 파일 생성: {{count}}일 전',
+    about: '백업 안내',
     whole: '파일 하나에 모두 담아요',
     wholeDetail: '전체 기록과 사진을 zip 파일로 묶어요.',
     elsewhere: '휴대폰 밖에 보관해 주세요',
