@@ -11,7 +11,7 @@ export const habit = {
     monthPattern: 'MMM y',
     gap: 'Not logged',
     dailyKey:
-      'Each mark is a movement, and the line joins each day’s worst type. # is movements a day. Touch a day to see its entries.',
+      'Each mark is a movement, and the line joins each day’s worst type. # is movements a day. Tap a day for its entries.',
     weeklyKey_one:
       'Each column is up to a week. The taller a mark, the larger that type’s share, and the line joins the commonest. # is movements a day.',
     weeklyKey_other:
