@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { MealDraft } from '@/domain/draft/mealDraft';
+import type { Moment } from '@/domain/moment';
 import type { MovementInput } from '@/domain/movement';
 import type { Photo, PhotoSource } from '@/domain/photo';
 import type { Diary } from './Diary';
@@ -12,7 +13,7 @@ export type PhotoPurpose =
   | { id: string; kind: 'shortcut'; form?: undefined };
 
 /** Kept while the camera or the library is open, since the phone may close the app behind it. */
-export type Draft = PhotoPurpose & { source: PhotoSource };
+export type Draft = PhotoPurpose & { source: PhotoSource; opened: Moment };
 
 export function readDrafts(diary: Diary): Draft[] {
   const rows = diary.db.select().from(drafts).all();

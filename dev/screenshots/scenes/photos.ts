@@ -2,6 +2,9 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import type { Scene, Stage } from '../Scene';
 
+const NOT_A_PICTURE = Buffer.from('not a picture');
+const A_JPEG = { name: 'photo.jpg', mimeType: 'image/jpeg' };
+
 function takenLastNight(picture: string): Promise<Buffer> {
   return sharp(join('dev/sample/pictures', `${picture}.jpg`))
     .withExif({ IFD2: { DateTimeOriginal: '2027:01:20 19:30:00' } })
@@ -11,11 +14,11 @@ function takenLastNight(picture: string): Promise<Buffer> {
 async function choose({ page, tap, t }: Stage, buffer: Buffer): Promise<void> {
   const chooser = page.waitForEvent('filechooser');
   await tap(t('photos.library'));
-  await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await (await chooser).setFiles({ ...A_JPEG, buffer });
   await page.getByLabel(t('photos.adding')).waitFor({ state: 'detached' });
   await page
     .getByRole('heading', { name: t('photos.title'), exact: true })
-    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+    .evaluate((heading) => heading.scrollIntoView({ block: 'start' }));
 }
 
 const choosing =
@@ -23,6 +26,17 @@ const choosing =
   async (stage: Stage): Promise<void> => {
     for (const picture of pictures) await choose(stage, await takenLastNight(picture));
   };
+
+async function shootByShortcut({ page, tap, t }: Stage, buffer: Buffer): Promise<void> {
+  const chooser = page.waitForEvent('filechooser');
+  await page.goto(new URL('/camera', page.url()).href);
+  await page.getByRole('heading', { name: t('photos.shortcut.title') }).waitFor();
+  // The browser may want a click before it opens its chooser.
+  const isOpen = await Promise.race([chooser, page.waitForTimeout(3000)]);
+  if (!isOpen) await tap(t('common.tryAgain'));
+  await (await chooser).setFiles({ ...A_JPEG, buffer });
+  await page.getByText(t('photos.shortcut.now')).waitFor({ state: 'detached' });
+}
 
 function openMealToDescribe({ tap, t }: Stage): Promise<void> {
   return tap(new RegExp(`^${t('meals.toDescribe', { count: 1 })}`));
@@ -50,7 +64,7 @@ export const photosScenes: Scene[] = [
     name: 'photos-unreadable',
     diary: 'empty',
     path: '/meal/new',
-    steps: (stage) => choose(stage, Buffer.from('not a picture')),
+    steps: (stage) => choose(stage, NOT_A_PICTURE),
   },
   {
     name: 'photos-stool',
@@ -61,5 +75,16 @@ export const photosScenes: Scene[] = [
       await choosing('latte')(stage);
     },
   },
-  { name: 'photos-camera', diary: 'empty', path: '/camera' },
+  {
+    name: 'photos-camera-saved',
+    diary: 'sample',
+    path: '/',
+    steps: async (stage) => shootByShortcut(stage, await takenLastNight('bibimbap')),
+  },
+  {
+    name: 'photos-camera-failed',
+    diary: 'empty',
+    path: '/',
+    steps: (stage) => shootByShortcut(stage, NOT_A_PICTURE),
+  },
 ];

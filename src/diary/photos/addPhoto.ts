@@ -23,7 +23,7 @@ export async function pickPhoto(
   purpose: PhotoPurpose,
   source: PhotoSource,
 ): Promise<PickOutcome> {
-  const draft = { ...purpose, source };
+  const draft = { ...purpose, source, opened: diary.now() };
   try {
     putDraftAside(diary, draft);
   } catch {

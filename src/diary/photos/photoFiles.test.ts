@@ -58,6 +58,7 @@ it('removes at launch only the files that no entry or draft has', async () => {
     id: 'draft',
     kind: 'movement',
     source: 'camera',
+    opened: diary.now(),
     form: { photos: [stored('aside')] },
   });
   stored('stray');

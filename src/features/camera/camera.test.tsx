@@ -16,6 +16,7 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { readMovementPage } from '@/diary/movements/readMovements';
 import { changeSettings } from '@/diary/settings';
+import { MINUTE } from '@/domain/time';
 import { CameraDeniedError } from '@/services/PhotoPicker';
 
 const savedMovements = ({ diary }) => readMovementPage(diary, undefined);
@@ -30,6 +31,7 @@ async function loseTheAppBehindTheCamera(phone, picked) {
   holdCameraOpen(phone);
   await tap('Take photo');
   closeAppBehindCamera();
+  phone.clock.advance(2 * MINUTE);
   phone.services.photoPicker.recover.mockResolvedValueOnce(picked);
   await openApp(phone);
 }
@@ -124,6 +126,13 @@ describe('a form that the phone closes behind the camera', () => {
 
     expect(savedMeals(phone)).toMatchObject([{ text: 'soup', photos: [{}, {}] }]);
     expect(phone.services.photos.list()).toHaveLength(2);
+  });
+
+  it('keeps the time at which it was being written', async () => {
+    const phone = await recoverSoup(undefined);
+    await tap('Save');
+
+    expect(savedMeals(phone)[0].eatenAt).toBe(Date.parse('2026-03-10T12:30Z'));
   });
 
   it('comes back when no picture was taken', async () => {

@@ -2,6 +2,7 @@ import type { Diary } from '@/diary/Diary';
 import { putDraftAside, type Draft } from '@/diary/drafts';
 import { recoverPhoto, type PhotoProblem } from '@/diary/photos/addPhoto';
 import { withPhoto } from '@/domain/draft/draftPhotos';
+import { photoMomentOf } from '@/domain/draft/mealDraft';
 import type { NewPhoto } from '@/domain/photo';
 import type { Services } from '@/services/Services';
 
@@ -14,9 +15,8 @@ export async function recoverForm(
   left: FormDraft,
 ): Promise<{ draft: FormDraft; problem: PhotoProblem | undefined }> {
   const { added, problem } = await recoverPhoto(diary, services, left);
-  if (!added) return { draft: left, problem };
   try {
-    const draft = including(left, added);
+    const draft = resumed(left, added);
     putDraftAside(diary, draft);
     return { draft, problem };
   } catch {
@@ -24,7 +24,13 @@ export async function recoverForm(
   }
 }
 
-function including(draft: FormDraft, added: NewPhoto): FormDraft {
-  if (draft.kind === 'meal') return { ...draft, form: withPhoto(draft.form, added) };
-  return { ...draft, form: { ...draft.form, photos: [...draft.form.photos, added.photo] } };
+function resumed(draft: FormDraft, added: NewPhoto | undefined): FormDraft {
+  if (draft.kind === 'movement') {
+    const photos = draft.form.photos.concat(added?.photo ?? []);
+    return { ...draft, form: { ...draft.form, photos } };
+  }
+  const form = added ? withPhoto(draft.form, added) : draft.form;
+  // The app may be opened again hours later, when "now" is no longer the time of the meal.
+  const isAtNow = form.moment === null && !photoMomentOf(form);
+  return { ...draft, form: isAtNow ? { ...form, moment: draft.opened } : form };
 }

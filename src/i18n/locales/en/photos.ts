@@ -11,7 +11,7 @@ export const photos = {
   covered: 'Tap to show',
   uncover: 'Show photo {{number}}',
   cover: 'Cover again',
-  gaveTime: 'Time set from the photo: {{when}}.',
+  gaveTime: 'Time set from the photo: {{when}}',
   hasNoPlace: 'This photo has no location, so no place can be looked up. You can type one below.',
   openSettings: 'Open settings',
   problem: {
