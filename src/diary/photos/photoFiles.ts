@@ -57,6 +57,6 @@ function readMark({ db }: Diary): string {
 }
 
 function readFileNames({ db }: Diary): Set<string> {
-  const rows = db.select({ fileName: photos.fileName }).from(photos).all();
-  return new Set(rows.map((row) => row.fileName));
+  const rows = db.select({ fileName: photos.fileName }).from(photos).values();
+  return new Set(rows.map(([fileName]) => fileName));
 }
