@@ -57,7 +57,7 @@ describe('a meal’s photo', () => {
     await openSoupWithPhoto();
     await tap('View photo 1');
 
-    expect(screen.getByRole('heading', { name: 'Photo 1' })).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: 'Photo 1' })).toBeOnTheScreen();
   });
 
   it('cannot be added to a meal that has four', async () => {

@@ -5,7 +5,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Photo } from '@/domain/photo';
 import { GlyphButton } from '../../atoms/GlyphButton';
-import { Text } from '../../atoms/Text';
 import { themedStyles } from '../../theme/themed';
 import { space } from '../../theme/tokens';
 import { PinchToZoom } from './PinchToZoom';
@@ -31,18 +30,24 @@ export function FullScreenPhoto({ photo, number, onClose }: FullScreenPhotoProps
       onRequestClose={onClose}
     >
       {/* On Android a modal is a window of its own, outside the app's gesture root. */}
-      <GestureHandlerRootView
-        style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
-      >
-        <View style={styles.head} onAccessibilityEscape={onClose}>
-          <GlyphButton icon="close" label={t('photos.close')} onPress={onClose} />
-          <Text role="heading" size="heading" isStrong isTight>
-            {t('photos.numbered', { number })}
-          </Text>
+      <GestureHandlerRootView style={styles.page} onAccessibilityEscape={onClose}>
+        <View
+          accessible
+          role="img"
+          aria-label={t('photos.numbered', { number })}
+          style={styles.page}
+        >
+          <PinchToZoom>
+            <StoredPicture photo={photo} isWhole />
+          </PinchToZoom>
         </View>
-        <PinchToZoom>
-          <StoredPicture photo={photo} isWhole />
-        </PinchToZoom>
+        <GlyphButton
+          icon="close"
+          label={t('photos.close')}
+          tone="onInk"
+          style={[styles.close, { top: insets.top }]}
+          onPress={onClose}
+        />
       </GestureHandlerRootView>
     </Modal>
   );
@@ -50,11 +55,5 @@ export function FullScreenPhoto({ photo, number, onClose }: FullScreenPhotoProps
 
 const useStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
-  head: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.xs,
-    paddingVertical: space.sm,
-  },
+  close: { position: 'absolute', margin: space.md, backgroundColor: palette.ink },
 }));
