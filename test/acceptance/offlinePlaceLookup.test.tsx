@@ -1,19 +1,24 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { registerPlaceRetry } from '@/root/headless/registerPlaceRetry';
 import { OfflineError } from '@/services/remote';
-import { addMeal } from '../aDiary';
 import { aPhone } from '../aPhone';
-import { control, openApp, restartApp, returnToApp, settle, tap } from '../screens';
+import { MEAL_TEXT } from '../editorSteps';
+import { choosePhoto, IN_SEOUL } from '../photoSteps';
+import { control, openApp, restartApp, returnToApp, tap, type } from '../screens';
 
 describe('10. Offline place lookup', () => {
-  async function saveAMealOffline() {
+  const saveAMealOffline = () => saveAMeal(() => Promise.reject(new OfflineError()));
+
+  async function saveAMeal(firstLookup) {
     const phone = await aPhone();
-    phone.services.remote.place.lookup.mockRejectedValueOnce(new OfflineError());
+    phone.services.remote.place.lookup.mockImplementationOnce(firstLookup);
     await openApp(phone, '/settings');
     await tap(/^Record where you ate/);
     await tap('Meals');
-    act(() => void addMeal(phone.diary, '2026-03-10 12:00', 'a pizza', { lat: 37.5, lng: 127 }));
-    await settle();
+    await tap('Add meal');
+    await type(MEAL_TEXT, 'a pizza');
+    await choosePhoto(phone, IN_SEOUL);
+    await tap('Save');
     return phone;
   }
 
@@ -21,6 +26,12 @@ describe('10. Offline place lookup', () => {
     await saveAMealOffline();
 
     expect(control(/^a pizza/)).not.toHaveTextContent(/Corner café/);
+  });
+
+  it('does not keep Save waiting for a network that never answers', async () => {
+    await saveAMeal(() => new Promise(() => {}));
+
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
   });
 
   it('shows no error', async () => {

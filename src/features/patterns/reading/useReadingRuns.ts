@@ -53,10 +53,10 @@ export function useReadingRuns(): ReadingRuns {
     cloudRun.setState({ status: 'running', request });
     const reply = await remote.reading.run(payload, { language, signal }).catch(() => undefined);
     // After a cancel the status may already be that of a newer run.
-    if (request.signal.aborted) return;
+    if (signal.aborted) return;
 
-    cloudRun.setState({ status: reply || signal.aborted ? 'idle' : 'failed' });
-    if (reply && !signal.aborted) keep(sixMonthReading(t, words, payload.summary, reply.text));
+    cloudRun.setState({ status: reply ? 'idle' : 'failed' });
+    if (reply) keep(sixMonthReading(t, words, payload.summary, reply.text));
   }
 
   function cancel(): void {
