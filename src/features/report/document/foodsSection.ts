@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import type { Companion } from '@/domain/map/foodContext';
 import { LIST_MINIMUM } from '@/domain/map/foodMap';
 import type { Report, ReportFood } from '@/domain/report/buildReport';
 import { percent } from './englishWords';
@@ -19,8 +20,8 @@ export function foodsSection(t: TFunction, { foods, allMeals }: Report): Markup 
     `Of all meals, ${percent(loose, followed)} were followed by a loose movement (${loose} of ${followed})`,
     markup`<table class="foods">
       <tr>
-        <th width="20%">Food</th><th width="19%">Then loose</th><th width="9%">Then hard</th>
-        <th width="26%">Against all meals</th><th>${foods.some((food) => food.companion) && 'Often eaten with'}</th>
+        <th width="18%">Food</th><th width="17%">Then loose</th><th width="9%">Then hard</th>
+        <th width="25%">Against all meals</th><th>${foods.some((food) => food.companion) && 'Often eaten with'}</th>
       </tr>
       ${foods.map((food) => foodRow(t, food))}
     </table>
@@ -43,6 +44,12 @@ function foodRow(t: TFunction, stat: ReportFood): Markup {
     <td><b>${percent(loose, followed)}</b> <small>${loose} of ${followed}</small></td>
     <td>${hard}</td>
     <td>${evidence === 'consistent' ? markup`<b>${verdict}</b>` : verdict}</td>
-    <td class="cut">${companion && markup`${companion.food.name} <small>${companion.sharedMeals} of ${followed}</small>`}</td>
+    <td class="cut">${companion && markup`${companion.food.name} <small>${withoutIt(companion)}</small>`}</td>
   </tr>`;
+}
+
+function withoutIt({ without }: Companion): string {
+  return without
+    ? `${without.loose} of ${without.followed} loose without it`
+    : 'too few to tell apart';
 }

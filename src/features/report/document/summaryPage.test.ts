@@ -140,7 +140,7 @@ describe('foods', () => {
     eatDaily('2026-03-09', 16, 'rice', 4);
 
     expect(await summaryOf()).toContain(
-      'croissant 100% 4 of 4 0 often loose, could be chance latte 4 of 4',
+      'croissant 100% 4 of 4 0 often loose, could be chance latte too few to tell apart',
     );
   });
 

@@ -1,7 +1,7 @@
 import type { PhotoSize, PhotoStore } from '@/services/PhotoStore';
 
 /** For all the photos of one PDF, in characters of base64: 8 MB of JPEG. */
-export const PHOTO_BUDGET = (8_000_000 * 4) / 3;
+const PHOTO_BUDGET = (8_000_000 * 4) / 3;
 
 /** Largest first, each with the length in base64 below which it is not worth trying. */
 const STEPS: { size: PhotoSize; leastRoom: number }[] = [
