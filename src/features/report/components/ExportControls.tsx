@@ -25,7 +25,14 @@ export function ExportControls({ request, isDisabled }: ExportControlsProps): Re
 
   return (
     <>
-      {state.step === 'making' && <Making {...state.progress} onCancel={cancel} />}
+      {state.step === 'making' && (
+        <View style={styles.making}>
+          <View style={styles.bar}>
+            <WorkDone progress={state.progress} />
+          </View>
+          <TextButton label={t('common.cancel')} onPress={cancel} />
+        </View>
+      )}
       {state.step === 'failed' && (
         <ErrorLine message={t(`report.problem.${state.problem}`, { limit: PDF_PHOTO_LIMIT })} />
       )}
@@ -42,26 +49,22 @@ export function ExportControls({ request, isDisabled }: ExportControlsProps): Re
   );
 }
 
-interface MakingProps extends PdfProgress {
-  onCancel: () => void;
+interface WorkDoneProps {
+  progress: PdfProgress | undefined;
 }
 
-function Making({ photosDone, photoCount, onCancel }: MakingProps): ReactElement {
+function WorkDone({ progress }: WorkDoneProps): ReactElement {
   const { t } = useTranslation();
-  return (
-    <View style={styles.making}>
-      <View style={styles.bar}>
-        {photosDone < photoCount ? (
-          <ProgressBar
-            label={t('report.addingPhoto', { number: photosDone + 1, total: photoCount })}
-            share={(PHOTOS_SHARE * photosDone) / photoCount}
-          />
-        ) : (
-          <ProgressBar label={t('report.layingOut')} share={PHOTOS_SHARE} />
-        )}
-      </View>
-      <TextButton label={t('common.cancel')} onPress={onCancel} />
-    </View>
+  if (!progress) return <ProgressBar label={t('report.gathering')} share={0} />;
+
+  const { photosDone, photoCount } = progress;
+  return photosDone < photoCount ? (
+    <ProgressBar
+      label={t('report.addingPhoto', { number: photosDone + 1, total: photoCount })}
+      share={(PHOTOS_SHARE * photosDone) / photoCount}
+    />
+  ) : (
+    <ProgressBar label={t('report.layingOut')} share={PHOTOS_SHARE} />
   );
 }
 

@@ -29,8 +29,9 @@ export function PeriodDates({ period, lastDay, onChange }: PeriodDatesProps): Re
       {ENDS.map((end) => (
         <View key={end}>
           <MenuRow
+            icon="calendar-clear-outline"
             title={t(`report.end.${end}`)}
-            value={words.date(period[end])}
+            detail={words.date(period[end])}
             onPress={() => setOpenEnd(end === openEnd ? undefined : end)}
           />
           {end === openEnd && (

@@ -6,7 +6,7 @@ import { PdfFailure, type PdfProblem } from '../pdf/PdfFailure';
 
 export type ExportState =
   | { step: 'idle' }
-  | { step: 'making'; progress: PdfProgress }
+  | { step: 'making'; progress?: PdfProgress }
   | { step: 'sharing' | 'ready'; made: MadePdf }
   | { step: 'failed'; problem: PdfProblem | 'notShared' };
 
@@ -35,7 +35,7 @@ export function usePdfExport(request: PdfRequest): PdfExport {
     };
     const onProgress = (progress: PdfProgress): void => show({ step: 'making', progress });
 
-    onProgress({ photosDone: 0, photoCount: 0 });
+    show({ step: 'making' });
     // Reading years of diary holds the thread, so the progress bar is drawn first.
     await new Promise((resolve) => setTimeout(resolve));
     try {

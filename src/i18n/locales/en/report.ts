@@ -33,6 +33,7 @@ export const report = {
   make: 'Make PDF',
   share: 'Share PDF',
   addingPhoto: 'Adding photo {{number, number}} of {{total, number}}',
+  gathering: 'Gathering the entries',
   layingOut: 'Laying out the pages',
   missingPhotos_one: '{{count}} photo couldn’t be read. The PDF marks its place.',
   missingPhotos_other: '{{count, number}} photos couldn’t be read. The PDF marks their places.',

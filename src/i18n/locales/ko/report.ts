@@ -40,6 +40,7 @@ export const report: typeof english = {
   make: 'PDF 만들기',
   share: 'PDF 공유',
   addingPhoto: '사진 넣는 중 {{number, number}}/{{total, number}}',
+  gathering: '기록 모으는 중',
   layingOut: '페이지 만드는 중',
   missingPhotos_one: '사진 {{count}}장을 읽지 못했어요. PDF에는 그 자리를 표시해 두었어요.',
   missingPhotos_other:
