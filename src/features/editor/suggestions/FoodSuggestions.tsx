@@ -42,7 +42,7 @@ export function FoodSuggestions({ form }: FoodSuggestionsProps): ReactNode {
 
   function title(): string {
     if (suggestions.at(0)?.replaces) return t('suggestions.completions');
-    return foods.length > 0 ? t('suggestions.withThis') : t(`suggestions.inSlot.${slot}`);
+    return foods.length > 0 ? t('suggestions.more') : t(`suggestions.inSlot.${slot}`);
   }
 
   if (form.knownFoods.length === 0) return null;

@@ -23,7 +23,7 @@ export const foods = {
   menu: {
     open: 'Food options',
     rename: 'Rename',
-    renameDetail: 'In every meal. What you wrote stays as it is.',
+    renameDetail: 'Your meals keep their own words',
     renameTitle: 'Rename everywhere',
     merge: 'Merge into another food',
     mergeDetail: 'For two names that mean one food',

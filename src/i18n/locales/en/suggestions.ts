@@ -5,7 +5,7 @@ export const suggestions = {
     dinner: 'Often at dinner',
     snack: 'Often as a snack',
   },
-  withThis: 'Often with this',
+  more: 'Anything else?',
   completions: 'From your foods',
   add: 'Add {{name}}',
   complete: 'Complete to {{name}}',

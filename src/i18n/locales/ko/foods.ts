@@ -31,7 +31,7 @@ export const foods: typeof english = {
     renameDetail: '모든 식사에 적용돼요. 적은 글은 그대로예요.',
     renameTitle: '모든 식사에서 이름 바꾸기',
     merge: '다른 음식과 합치기',
-    mergeDetail: '같은 음식이 두 이름으로 나뉘었을 때',
+    mergeDetail: '한 음식의 이름이 둘일 때',
     hide: '자주 먹은 음식에서 숨기기',
     hideDetail: '분석에는 계속 들어가요',
     favourite: '즐겨 마시는 음료',

@@ -7,7 +7,7 @@ export const suggestions: typeof english = {
     dinner: '저녁에 자주 먹은 음식',
     snack: '간식으로 자주 먹은 음식',
   },
-  withThis: '자주 함께 먹은 음식',
+  more: '더 드신 게 있나요?',
   completions: '기록한 적 있는 음식',
   add: '{{name}} 추가',
   complete: '{{name}} 자동 완성',
