@@ -28,7 +28,7 @@ export const foods: typeof english = {
   menu: {
     open: '음식 관리',
     rename: '이름 바꾸기',
-    renameDetail: '모든 식사에 적용돼요. 적은 글은 그대로예요.',
+    renameDetail: '식사에 적은 글은 그대로예요',
     renameTitle: '모든 식사에서 이름 바꾸기',
     merge: '다른 음식과 합치기',
     mergeDetail: '한 음식의 이름이 둘일 때',

@@ -60,6 +60,12 @@ export function ListedFoodRow({ listed: { food, count }, map }: ListedFoodRowPro
 
 const styles = StyleSheet.create({
   row: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.md },
-  top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  name: { flex: 1 },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  name: { flexShrink: 1 },
 });
