@@ -33,7 +33,6 @@ export function HealthAccess(): ReactElement {
         />
         {isOn && status === 'empty' && (
           <MenuRow
-            icon="key-outline"
             title={t('health.access.grant')}
             detail={t(`health.${health.kind}.howToGrant`)}
             onPress={() => health.openSettings()}

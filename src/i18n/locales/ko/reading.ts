@@ -45,7 +45,7 @@ export const reading: typeof english = {
     hint: '불편한 날 전에 먹은 것, 괜찮았던 것, 다음에 해 볼 일을 알려 드려요. 요청할 때만 만들어요.',
   },
   consent: {
-    title: '해설을 위해 이 내용을 보낼까요?',
+    title: '이 내용을 보낼까요?',
     where: '아무것도 저장하지 않는 Afterfork 서버를 거쳐 비공개 클라우드 모델로 보내요.',
     summary_one: '기록한 {{count}}일의 요약',
     summary_other: '기록한 {{count}}일의 요약',
