@@ -17,8 +17,8 @@ export interface SampleMovement extends Pick<
   hour: number;
 }
 
-const USUAL_TYPES: BristolType[] = [4, 4, 4, 3, 3, 5, 5, 3, 5, 2, 6, 2, 6, 1];
-const TYPES_AFTER_THE_SUSPECT: BristolType[] = [6, 6, 7, 7, 5];
+const USUAL_TYPES: BristolType[] = [4, 4, 4, 3, 3, 5, 5, 6, 5, 2, 6, 6, 7, 1];
+const TYPES_AFTER_THE_SUSPECT: BristolType[] = [6, 6, 6, 7, 6, 5, 7];
 
 const LIKELY_SYMPTOMS = {
   hard: { chance: 0.45, symptoms: ['bloating', 'straining', 'incomplete'] },

@@ -4,9 +4,10 @@ import { describedMeal } from '@/diary/meals/describedMeal';
 import { readMealsIn } from '@/diary/meals/readMeals';
 import { saveMeal } from '@/diary/meals/writeMeals';
 import { setPhotosOf } from '@/diary/photos/entryPhotos';
+import { todayIn } from '@/diary/today';
 import { momentOnWall } from '@/domain/moment';
 import { barePhoto, type Photo } from '@/domain/photo';
-import { livedDay, periodEnding, plusDays, type Instant } from '@/domain/time';
+import { periodEnding, plusDays, type Instant } from '@/domain/time';
 import type { PhotoStore } from '@/services/PhotoStore';
 import bagel from './pictures/bagel.jpg';
 import bibimbap from './pictures/bibimbap.jpg';
@@ -39,8 +40,7 @@ const PICTURES = [
 
 /** Gives the latest meals their pictures, and leaves one from yesterday to describe. */
 export async function addSamplePhotos(diary: Diary, photos: PhotoStore): Promise<void> {
-  const now = diary.now();
-  const today = livedDay(now.at, now.utcOffset);
+  const today = todayIn(diary);
 
   async function stored(picture: number, takenAt: Instant): Promise<Photo> {
     const photo = barePhoto(diary.newId(), takenAt);

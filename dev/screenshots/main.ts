@@ -1,54 +1,47 @@
-import { parseArgs } from 'node:util';
 import { chromium, type Page } from 'playwright-core';
 import { LOCALES } from '@/domain/food';
 import { ALL_SCENES } from './allScenes';
 import { startPreview } from './preview';
-import { openPhone, PHONES, play, resize } from './stage';
+import { openPhone, PHONES, play } from './stage';
 
-const SETTLE_FRAMES = 5;
+const SETTLE_FRAMES = 8;
 
 /** Reanimated remarks on the setting that keeps the pictures still. */
 const REDUCED_MOTION_NOTE = 'Reduced motion setting is enabled';
 
-/** `npm run screenshots -- [--port N] [NAME…]` pictures the scenes whose names start with a NAME. */
+/** `npm run screenshots -- [NAME…]` pictures the scenes whose names start with a NAME. */
 async function main(): Promise<void> {
-  const { values, positionals: names } = parseArgs({
-    allowPositionals: true,
-    options: { port: { type: 'string', default: '8090' } },
-  });
+  const names = process.argv.slice(2);
   const scenes = ALL_SCENES.filter(
     (scene) => names.length === 0 || names.some((name) => scene.name.startsWith(name)),
   );
-  const address = await startPreview(values.port);
+  const address = await startPreview();
   const browser = await chromium.launch({
     executablePath: process.env.CHROMIUM ?? '/usr/bin/chromium',
   });
 
   for (const scene of scenes) {
-    await Promise.all(
-      LOCALES.map(async (language) => {
-        const name = `${scene.name}/${language}`;
-        const page = await openPhone(browser, language);
-        failOnComplaints(page, name);
-        await play(page, address, scene, language);
-        await takePictures(page, name);
-        await page.close();
-      }),
-    );
+    for (const phone of PHONES) {
+      await Promise.all(
+        LOCALES.map(async (language) => {
+          const page = await openPhone(browser, phone, language);
+          failOnComplaints(page, scene.name);
+          await play(page, address, scene, language);
+          await takePictures(page, `${scene.name}/${language}`, phone.width);
+          await page.close();
+        }),
+      );
+    }
     console.log(`screenshots/${scene.name}`);
   }
   await browser.close();
 }
 
-async function takePictures(page: Page, name: string): Promise<void> {
-  for (const phone of PHONES) {
-    await resize(page, phone);
+async function takePictures(page: Page, name: string, width: number): Promise<void> {
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
     await settle(page);
-    for (const colorScheme of ['light', 'dark'] as const) {
-      await page.emulateMedia({ colorScheme });
-      await settle(page);
-      await page.screenshot({ path: `screenshots/${name}-${colorScheme}-${phone.width}.png` });
-    }
+    await page.screenshot({ path: `screenshots/${name}-${colorScheme}-${width}.png` });
   }
 }
 

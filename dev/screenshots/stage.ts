@@ -15,8 +15,13 @@ export const PHONES = [
 
 type Phone = (typeof PHONES)[number];
 
-export async function openPhone(browser: Browser, language: Locale): Promise<Page> {
+export async function openPhone(
+  browser: Browser,
+  { insets, ...viewport }: Phone,
+  language: Locale,
+): Promise<Page> {
   const page = await browser.newPage({
+    viewport,
     locale: BROWSER_LOCALES[language],
     timezoneId: 'UTC',
     deviceScaleFactor: 2,
@@ -24,14 +29,9 @@ export async function openPhone(browser: Browser, language: Locale): Promise<Pag
     reducedMotion: 'reduce',
   });
   await page.clock.setSystemTime(NOW);
-  await resize(page, PHONES[0]);
-  return page;
-}
-
-export async function resize(page: Page, { width, height, insets }: Phone): Promise<void> {
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-  await page.setViewportSize({ width, height });
+  return page;
 }
 
 export async function play(

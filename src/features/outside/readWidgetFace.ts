@@ -32,5 +32,5 @@ export function widgetFaceIn(language: Locale, drink: string | null): WidgetFace
 }
 
 function coloursOf({ card, well, ink, muted }: Palette): WidgetColours {
-  return { card, well, ink, muted } as WidgetColours;
+  return { card, well, ink, muted };
 }

@@ -1,13 +1,15 @@
+export type Hex = `#${string}`;
+
 export interface Palette {
-  page: string;
-  card: string;
-  well: string;
-  ink: string;
-  onInk: string;
-  muted: string;
-  hairline: string;
-  outline: string;
-  scrim: string;
+  page: Hex;
+  card: Hex;
+  well: Hex;
+  ink: Hex;
+  onInk: Hex;
+  muted: Hex;
+  hairline: Hex;
+  outline: Hex;
+  scrim: Hex;
 }
 
 export const PALETTES: Record<'light' | 'dark', Palette> = {

@@ -1,6 +1,5 @@
 import type { BristolType } from '@/domain/bristol';
-
-type Hex = `#${string}`;
+import type { Hex } from './tokens';
 
 const LIGHT_DIGIT = '#FFFFFF';
 const DARK_DIGIT = '#1A1815';

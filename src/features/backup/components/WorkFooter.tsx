@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '@/shared/atoms/Button';
+import { Cancellable } from '@/shared/atoms/Cancellable';
 import { ErrorLine } from '@/shared/atoms/ErrorLine';
 import { ProgressBar } from '@/shared/atoms/ProgressBar';
-import { TextButton } from '@/shared/atoms/TextButton';
-import { space } from '@/shared/theme/tokens';
 import { faultWords } from '../faultWords';
 import type { SlowWork } from '../hooks/useSlowWork';
 
@@ -24,20 +22,12 @@ export function WorkFooter({ work, action, working, failed }: WorkFooterProps): 
   return (
     <>
       {state.step === 'working' && (
-        <View style={styles.working}>
-          <View style={styles.bar}>
-            <ProgressBar label={working} share={state.share} />
-          </View>
-          <TextButton label={t('common.cancel')} onPress={cancel} />
-        </View>
+        <Cancellable onCancel={cancel}>
+          <ProgressBar label={working} share={state.share} />
+        </Cancellable>
       )}
       {state.step === 'failed' && <ErrorLine message={faultWords(t, state.error) ?? failed} />}
       <Button label={action} isBusy={state.step === 'working'} onPress={start} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  working: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  bar: { flex: 1 },
-});

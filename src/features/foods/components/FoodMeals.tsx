@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,7 +21,6 @@ interface FoodMealsProps {
 /** What followed a food, over every meal that holds it. */
 export function FoodMeals({ food }: FoodMealsProps): ReactElement {
   const { t } = useTranslation();
-  const isShown = useIsFocused();
   const map = useDiaryQuery(readFoodMap);
   const { entries, readMore } = useDiaryPages(readFoodMealPage, food.id);
 
@@ -47,8 +45,7 @@ export function FoodMeals({ food }: FoodMealsProps): ReactElement {
           />
         </View>
       }
-      // A covered list can measure as empty, and so as always at its end.
-      onEndReached={isShown ? readMore : undefined}
+      onEndReached={readMore}
     />
   );
 }

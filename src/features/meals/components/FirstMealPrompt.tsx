@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowCard } from '@/shared/atoms/Card';
 import { BlankSlate } from '@/shared/components/page/BlankSlate';
-import { IconWell } from '@/shared/components/rows/IconWell';
-import { RowLayout } from '@/shared/components/rows/RowLayout';
+import { FactRow } from '@/shared/components/rows/FactRow';
 
 const FACTS = [
   { name: 'private', icon: 'lock-closed-outline' },
@@ -28,9 +27,9 @@ export function FirstMealPrompt(): ReactElement {
       />
       <RowCard>
         {FACTS.map(({ name, icon }) => (
-          <RowLayout
+          <FactRow
             key={name}
-            lead={<IconWell icon={icon} />}
+            icon={icon}
             title={t(`meals.empty.${name}`)}
             detail={t(`meals.empty.${name}Detail`)}
           />

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useIsFocused, useScrollToTop } from 'expo-router';
+import { useScrollToTop } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MealWithFollower } from '@/domain/follower';
@@ -19,7 +19,6 @@ interface MealListProps {
 
 export function MealList({ meals, onEndReached }: MealListProps): ReactElement {
   const list = useRef<FlashListRef<MealListItem>>(null);
-  const isShown = useIsFocused();
   useScrollToTop(list);
 
   return (
@@ -45,8 +44,7 @@ export function MealList({ meals, onEndReached }: MealListProps): ReactElement {
         </View>
       }
       ListEmptyComponent={FirstMealPrompt}
-      // A covered list can measure as empty, and so as always at its end.
-      onEndReached={isShown ? onEndReached : undefined}
+      onEndReached={onEndReached}
     />
   );
 }

@@ -1,5 +1,4 @@
 import { Portal } from '@gorhom/portal';
-import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FoodMap, FoodStat } from '@/domain/map/foodMap';
@@ -8,6 +7,7 @@ import { Card } from '@/shared/atoms/Card';
 import { Footnote } from '@/shared/atoms/Footnote';
 import { LeadFigure } from '@/shared/components/page/LeadFigure';
 import { PageScroll } from '@/shared/components/page/PageScroll';
+import { useOpenFood } from '@/shared/hooks/useOpenFood';
 import { FoodChoiceSheet } from './FoodChoiceSheet';
 import { FoodScatter } from './FoodScatter';
 import { MapGuideButton } from './MapGuide';
@@ -20,13 +20,13 @@ interface MapChartProps {
 
 export function MapChart({ map, viewSwitch }: MapChartProps): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openFood = useOpenFood();
   const stats = chartedFoods(map);
   const [choices, setChoices] = useState<FoodStat[]>();
 
-  function openFood({ food }: FoodStat): void {
+  function handleChoice({ food }: FoodStat): void {
     setChoices(undefined);
-    router.navigate({ pathname: '/food/[id]', params: { id: food.id } });
+    openFood(food.id);
   }
 
   return (
@@ -46,7 +46,7 @@ export function MapChart({ map, viewSwitch }: MapChartProps): ReactElement {
             stats={stats}
             overall={map.overall}
             onTouch={(touched) =>
-              touched.length === 1 ? openFood(touched[0]) : setChoices(touched)
+              touched.length === 1 ? handleChoice(touched[0]) : setChoices(touched)
             }
           />
         )}
@@ -57,7 +57,7 @@ export function MapChart({ map, viewSwitch }: MapChartProps): ReactElement {
         <Portal>
           <FoodChoiceSheet
             stats={choices}
-            onChoose={openFood}
+            onChoose={handleChoice}
             onClose={() => setChoices(undefined)}
           />
         </Portal>

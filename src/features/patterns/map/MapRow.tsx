@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { Touchable } from '@/shared/atoms/Touchable';
 import { StandingBadge } from '@/shared/components/map/StandingBadge';
 import { TypeDots } from '@/shared/components/map/TypeDots';
 import { spokenRow } from '@/shared/components/rows/spokenRow';
+import { useOpenFood } from '@/shared/hooks/useOpenFood';
 import { space } from '@/shared/theme/tokens';
 
 interface MapRowProps {
@@ -19,7 +19,7 @@ interface MapRowProps {
 
 export function MapRow({ stat, isLast }: MapRowProps): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openFood = useOpenFood();
   const { id, name } = stat.food;
   const counts = countsLine(t, stat);
 
@@ -28,7 +28,7 @@ export function MapRow({ stat, isLast }: MapRowProps): ReactElement {
       <Touchable
         label={spokenRow(name, t(`verdict.standing.${stat.standing}`), counts)}
         style={styles.row}
-        onPress={() => router.navigate({ pathname: '/food/[id]', params: { id } })}
+        onPress={() => openFood(id)}
       >
         <View style={styles.head}>
           <Text size="body" isStrong numberOfLines={2} style={styles.name}>

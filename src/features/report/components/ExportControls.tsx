@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { PDF_PHOTO_LIMIT } from '@/domain/report/reportPhotos';
 import { Button } from '@/shared/atoms/Button';
+import { Cancellable } from '@/shared/atoms/Cancellable';
 import { ErrorLine } from '@/shared/atoms/ErrorLine';
 import { ProgressBar } from '@/shared/atoms/ProgressBar';
-import { TextButton } from '@/shared/atoms/TextButton';
-import { space } from '@/shared/theme/tokens';
 import { usePdfExport } from '../hooks/usePdfExport';
 import type { PdfProgress, PdfRequest } from '../pdf/makePdf';
 
@@ -26,12 +24,9 @@ export function ExportControls({ request, isDisabled }: ExportControlsProps): Re
   return (
     <>
       {state.step === 'making' && (
-        <View style={styles.making}>
-          <View style={styles.bar}>
-            <WorkDone progress={state.progress} />
-          </View>
-          <TextButton label={t('common.cancel')} onPress={cancel} />
-        </View>
+        <Cancellable onCancel={cancel}>
+          <WorkDone progress={state.progress} />
+        </Cancellable>
       )}
       {state.step === 'failed' && (
         <ErrorLine message={t(`report.problem.${state.problem}`, { limit: PDF_PHOTO_LIMIT })} />
@@ -67,8 +62,3 @@ function WorkDone({ progress }: WorkDoneProps): ReactElement {
     <ProgressBar label={t('report.layingOut')} share={PHOTOS_SHARE} />
   );
 }
-
-const styles = StyleSheet.create({
-  making: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  bar: { flex: 1 },
-});

@@ -5,8 +5,7 @@ import { Footnote } from '@/shared/atoms/Footnote';
 import { GroupHeading } from '@/shared/components/page/GroupHeading';
 import { PageScroll } from '@/shared/components/page/PageScroll';
 import { PushedPage } from '@/shared/components/page/PushedPage';
-import { IconWell } from '@/shared/components/rows/IconWell';
-import { RowLayout } from '@/shared/components/rows/RowLayout';
+import { FactRow } from '@/shared/components/rows/FactRow';
 
 const GROUPS = [
   {
@@ -40,9 +39,9 @@ export default function PrivacyScreen(): ReactElement {
             <GroupHeading title={t(`settings.privacy.${title}`)} />
             <RowCard>
               {topics.map(({ name, icon }) => (
-                <RowLayout
+                <FactRow
                   key={name}
-                  lead={<IconWell icon={icon} />}
+                  icon={icon}
                   title={t(`settings.privacy.${name}.title`)}
                   detail={t(`settings.privacy.${name}.detail`)}
                 />

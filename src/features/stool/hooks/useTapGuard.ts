@@ -1,7 +1,6 @@
 import { useRef } from 'react';
+import { DOUBLE_TAP_MS } from '@/domain/doubleTap';
 import { useServices } from '@/shared/providers/ServicesContext';
-
-const DOUBLE_TAP_MS = 500;
 
 /**
  * Runs an action, unless it succeeded less than half a second ago: a thumb that bounces must not

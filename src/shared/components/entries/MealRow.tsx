@@ -31,7 +31,7 @@ export function MealRow({ meal, detail, value }: MealRowProps): ReactElement {
 
   return (
     <Touchable
-      label={spokenRow(title, detail ?? time, followed)}
+      label={spokenRow(title, detail ?? time, ...place, followed)}
       onPress={() => router.navigate({ pathname: '/meal/[id]', params: { id: meal.id } })}
     >
       <RowLayout

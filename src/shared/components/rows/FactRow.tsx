@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import type { IconName } from '@/shared/atoms/Icon';
-import { IconWell } from '@/shared/components/rows/IconWell';
-import { RowLayout } from '@/shared/components/rows/RowLayout';
+import type { IconName } from '../../atoms/Icon';
+import { IconWell } from './IconWell';
+import { RowLayout } from './RowLayout';
 
 interface FactRowProps {
   icon: IconName;

@@ -1,6 +1,6 @@
 import { BRISTOL_TYPES } from '@/domain/bristol';
-import { PALETTES } from '../../theme/tokens';
-import { TYPE_COLOURS } from '../../theme/typeColours';
+import { PALETTES } from './tokens';
+import { TYPE_COLOURS } from './typeColours';
 
 /** Relative luminance, as WCAG 2 defines it. */
 function luminance(hex: string) {
@@ -21,8 +21,16 @@ it.each(BRISTOL_TYPES)('gives the digit %i a contrast of 4.5 on its colour', (ty
   expect(contrast(mark, fill)).toBeGreaterThanOrEqual(4.5);
 });
 
-it.each(['light', 'dark'] as const)('gives a digit that is not chosen 4.5 in the %s', (theme) => {
-  const { muted, well } = PALETTES[theme];
-
-  expect(contrast(muted, well)).toBeGreaterThanOrEqual(4.5);
+describe.each(['light', 'dark'] as const)('in the %s theme', (theme) => {
+  it.each([
+    ['ink', 'page'],
+    ['ink', 'card'],
+    ['ink', 'well'],
+    ['muted', 'page'],
+    ['muted', 'card'],
+    ['muted', 'well'],
+    ['onInk', 'ink'],
+  ] as const)('gives %s text a contrast of 4.5 on %s', (text, ground) => {
+    expect(contrast(PALETTES[theme][text], PALETTES[theme][ground])).toBeGreaterThanOrEqual(4.5);
+  });
 });
