@@ -54,7 +54,7 @@ function keepNameAsAlias({ db }: Diary, namedId: string, foodId: string): void {
 }
 
 /** A chip once taken off a meal may now name a food that it holds, which an edit would then drop. */
-function clearRemovalsOf(diary: Diary, foodId: string): void {
+export function clearRemovalsOf(diary: Diary, foodId: string): void {
   const withRemovals = diary.db
     .select({ id: meals.id, removed: meals.removedFoods })
     .from(meals)
