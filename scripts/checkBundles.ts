@@ -3,6 +3,8 @@ import { join } from 'node:path';
 
 const ANDROID_BYTE_LIMIT = 5_600_000;
 const NOT_FOR_RELEASE = /^\/?(dev|test|bench)\/|\.test\.tsx?$|node_modules\/sql\.js\//;
+/** Pretendard is built into the native app, so Ionicons is the one font that a bundle needs. */
+const UNUSED_FONT = /(?<!Ionicons)\.[ot]tf$/;
 
 /** Checks the output of `expo export --source-maps`, whose folder is the one argument. */
 for (const platform of ['ios', 'android']) {
@@ -16,7 +18,9 @@ for (const platform of ['ios', 'android']) {
     `${platform}: ${(size / 1e6).toFixed(2)} MB of bytecode from ${sources.length} files`,
   );
 
-  const strays = sources.filter((source) => NOT_FOR_RELEASE.test(source));
+  const strays = sources.filter(
+    (source) => NOT_FOR_RELEASE.test(source) || UNUSED_FONT.test(source),
+  );
   if (strays.length > 0) throw new Error(`The ${platform} bundle holds ${strays.join(', ')}`);
   if (!sources.some((source) => /^\/?src\//.test(source)))
     throw new Error('The source map names files in a way that this check does not know');

@@ -9,15 +9,13 @@ const FOLDER = 'assets/images';
 function mark(colour: string, markSide: number): Sharp {
   const svg = readFileSync('assets/mark.svg', 'utf8').replace('currentColor', colour);
   const margin = (SIDE - markSide) / 2;
-  return sharp(Buffer.from(svg))
-    .resize(markSide)
-    .extend({
-      top: margin,
-      right: margin,
-      bottom: margin,
-      left: margin,
-      background: 'transparent',
-    });
+  return sharp(Buffer.from(svg)).resize(markSide).extend({
+    top: margin,
+    right: margin,
+    bottom: margin,
+    left: margin,
+    background: 'transparent',
+  });
 }
 
 async function main(): Promise<void> {

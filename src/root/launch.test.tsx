@@ -46,3 +46,17 @@ it('leads from a bad link back to the diary', async () => {
 
   expect(screen.getByRole('heading', { name: 'Meals' })).toBeOnTheScreen();
 });
+
+it('says so when a screen cannot be drawn, and has lost nothing on the next try', async () => {
+  // React reports the crash to the console.
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const phone = await aPhone();
+  addMeal(phone.diary, '2026-03-10 08:00', 'Some toast');
+  phone.database.exec('ALTER TABLE movements RENAME TO unreadable');
+  await openApp(phone);
+  expect(screen.getByText('This screen couldn’t be drawn')).toBeOnTheScreen();
+
+  phone.database.exec('ALTER TABLE unreadable RENAME TO movements');
+  await tap('Try again');
+  expect(control(/^Some toast/)).toBeOnTheScreen();
+});
