@@ -5,8 +5,10 @@ import { isParticle, isVerb, type Token } from './token';
 import { AFTER_CONSONANT, AFTER_VOWEL } from './words/grammar';
 import { wordSet } from './wordSets';
 
+/** The one-syllable verbs that people run on after a food: 양파빼고. */
 const VERB_AFTER_FOOD = /[빼뺀뺐뺌없넣찍섞끊삶하해했함사샀좋남]/;
 const SPACED_PARTICLE = /^([와과랑에을를]|이랑|하고|에서|으로)$/;
+const BEFORE_NOT = /(지[는도]?|진|질)$/;
 const CLAUSE_ENDING = /[고구서은는던데]$/;
 
 const afterConsonant = wordSet(AFTER_CONSONANT);
@@ -18,7 +20,8 @@ export function canFollow(previous: Token, token: Token): boolean {
     case 'ending':
       return token.isAttached && (isVerb(previous) || previous.role === 'ending');
     case 'notAfterVerb':
-      return isVerb(previous) || previous.role === 'ending';
+      // 넣지 말아 denies, and 넣고 말아 rolls it up.
+      return (isVerb(previous) || previous.role === 'ending') && BEFORE_NOT.test(previous.text);
     case 'wish':
       // 먹을 거야 is a plan, and 먹은 거야 is not.
       if (/^[거겁건]/.test(token.text)) return /[을실킬]$/.test(previous.text);
@@ -42,6 +45,7 @@ export function canEndWord(token: Token): boolean {
 
 function takesParticle(noun: Token, particle: Token): boolean {
   if (isVerb(noun) || isParticle(noun) || noun.role === 'ending') return false;
+  if (noun.role === 'adverb' && noun.text.length === 1) return false;
   if (noun.role === 'number' && endsInHangul(noun) && noun.text !== '반') return false;
   // People put a space before a particle mostly after Latin letters or a bracket.
   if (!particle.isAttached) return SPACED_PARTICLE.test(particle.text);
@@ -65,9 +69,8 @@ function canRunOn(previous: Token, token: Token): boolean {
   if (previous.role === 'number') return false;
   if (token.role === 'number') return !/^[일이삼]$/.test(token.text);
   if (token.role === 'not' || token.text === '먹') return true;
-  if (previous.role === 'unknown') {
-    return token.role === 'without' || (token.role === 'amount' && token.text.length > 1);
-  }
+  if (token.role === 'amount' && token.text.length > 1) return true;
+  if (previous.role === 'unknown') return token.role === 'without';
   if (token.role === 'food') return canRunIntoFood(previous, token);
   if (previous.role === 'ending') return isVerb(token) || token.text.length > 1;
   if (previous.role !== 'food') return !isShort(previous);

@@ -1,11 +1,13 @@
 import { isGarnish, isIngredient } from './foodKinds';
 import { wordBefore } from './neighbours';
-import { isMark, isParticle, mayBeFood, type Token } from './token';
+import { isMark, isParticle, isVerb, mayBeFood, type Token } from './token';
 
 /** Left out of a dish that was eaten, or not eaten at all. */
 export type Denial = 'part' | 'whole';
 
 const TOPIC_REACH = 6;
+/** As in "떡 같은 건 안 먹고". */
+const AND_THE_LIKE = /^(같은(거|건|걸)?|[거건것걸류등]|종류|따위)$/;
 
 /** "고수랑 숙주 빼고" leaves out both, but "김밥이랑 오이 뺀 냉면" only the cucumber. */
 function sharesDenial(
@@ -35,7 +37,9 @@ function lastDenied(tokens: readonly Token[], index: number, denial: Denial): nu
   const followsItsVerb = tokens[index].role === 'wish' || tokens[index].role === 'notAfterVerb';
   let start = index;
   while (tokens[start - 1]?.role === (followsItsVerb ? 'eat' : 'aside')) start--;
-  const nearest = wordBefore(tokens, start);
+  if (tokens[start - 1]?.role === 'not') start--;
+  let nearest = wordBefore(tokens, start);
+  while (AND_THE_LIKE.test(tokens[nearest]?.text ?? '')) nearest = wordBefore(tokens, nearest);
   const isObject = mayBeFood(tokens[nearest]) || isBareMeal(tokens, nearest);
   return isObject || denial === 'part' ? nearest : (topicBefore(tokens, nearest) ?? nearest);
 }
@@ -59,4 +63,15 @@ export function deniedFoods(tokens: readonly Token[], index: number, denial: Den
     food = earlier && sharesDenial(earlier, link, food, denial) ? earlier : undefined;
   }
   return denied;
+}
+
+/** "떡볶이가 땡겨서 시켜 먹음": the wish came true if eating follows with no other food named. */
+export function cameTrue(tokens: readonly Token[], wish: number): boolean {
+  for (let i = wish + 1; i < tokens.length; i++) {
+    const token = tokens[i];
+    if (token.role === 'eat') return tokens[i + 1]?.role !== 'notAfterVerb';
+    const endsSearch = isVerb(token) ? token.role !== 'verb' : token.role === 'not';
+    if (endsSearch || mayBeFood(token) || token.role === 'stop') return false;
+  }
+  return false;
 }

@@ -1,4 +1,5 @@
-import { deniedFoods, type Denial } from './deniedFoods';
+import { cameTrue, deniedFoods, type Denial } from './deniedFoods';
+import { onlyTalkedAbout } from './onlyTalkedAbout';
 import { isVerb, mayBeFood, textOf, type Token } from './token';
 import { PARTLY } from './words/grammar';
 import { wordSet } from './wordSets';
@@ -7,17 +8,6 @@ const partly = wordSet(PARTLY);
 const ADDING_VERB = /^(넣|들어|뿌|올|얹|바[르른]|발[라랐]|찍|섞|[타탄])/;
 const SWAP = /^으?로 ?(바[꾸꿔꿨꿈]|대체|변경|교체)/;
 const TOPIC_PARTICLE = /^[은는도]$/;
-
-/** "떡볶이가 땡겨서 시켜 먹음": the wish came true if eating follows with no other food named. */
-function cameTrue(tokens: readonly Token[], wish: number): boolean {
-  for (let i = wish + 1; i < tokens.length; i++) {
-    const token = tokens[i];
-    if (token.role === 'eat') return tokens[i + 1]?.role !== 'notAfterVerb';
-    const endsSearch = isVerb(token) ? token.role !== 'verb' : token.role === 'not';
-    if (endsSearch || mayBeFood(token) || token.role === 'stop') return false;
-  }
-  return false;
-}
 
 function denialOf(verb: Token | undefined, before: Token | undefined): Denial | undefined {
   if (verb?.role !== 'eat' || partly().has(before?.text ?? '')) return undefined;
@@ -60,9 +50,9 @@ function isSwapped(tokens: readonly Token[], i: number): boolean {
   return mayBeFood(tokens[i + 2]) && SWAP.test(textOf(tokens.slice(i + 3, i + 5)));
 }
 
-/** Turns each food that was left out, skipped, only wanted or someone else's into a plain noun. */
+/** Turns each food that was left out, skipped, only talked about or someone else's into a noun. */
 export function dropUneaten(tokens: readonly Token[]): readonly Token[] {
-  const uneaten = new Set(eatenByOthers(tokens));
+  const uneaten = new Set(eatenByOthers(tokens).concat(onlyTalkedAbout(tokens)));
   tokens.forEach((token, i) => {
     if (tokens[i - 1]?.role === 'no' || isSwapped(tokens, i)) uneaten.add(token);
     const denial = denialAt(tokens, i);

@@ -3,18 +3,15 @@ import { isMark, isNoun, isParticle, isVerb, textOf, type KnownName, type Token 
 
 const MOST_TOKENS_IN_A_NAME = 6;
 
-function isSuffix(token: Token): boolean {
-  return isParticle(token) || token.role === 'ending';
-}
-
 /** How many tokens from `start` spell the longest listed food. 약 + 과 is only "medicine and". */
 function listedLength(tokens: readonly Token[], start: number): number {
   let length = 0;
   let phrase = tokens[start].text;
   for (let i = start + 1; i < tokens.length; i++) {
+    if (isParticle(tokens[i]) || isVerb(tokens[i])) break;
     phrase += tokens[i].text;
     const roles = lexicon().get(phrase);
-    if (!roles || isSuffix(tokens[i]) || isVerb(tokens[i])) break;
+    if (!roles) break;
     if (roles.includes('food')) length = i - start + 1;
   }
   return length;
@@ -39,7 +36,7 @@ function ownLength(tokens: readonly Token[], start: number, knownName: KnownName
 function nameLength(tokens: readonly Token[], start: number, knownName: KnownName): number {
   const first = tokens[start];
   const isCounter = first.role === 'counter' || first.role === 'otherCounter';
-  if (isCounter || isSuffix(first) || isMark(first)) return 0;
+  if (isCounter || isParticle(first) || isMark(first)) return 0;
   const length = Math.max(listedLength(tokens, start), ownLength(tokens, start, knownName));
   // A shop that once stood for a whole meal is still only a shop before a food.
   return length === 1 && first.role === 'brand' ? 0 : length;
@@ -51,10 +48,8 @@ export function findWholeNames(tokens: readonly Token[], knownName: KnownName): 
   for (let i = 0; i < tokens.length;) {
     const token = tokens[i];
     const length = nameLength(tokens, i, knownName);
-    const text = length > 0 ? textOf(tokens.slice(i, i + length)) : undefined;
-    if (text) found.push({ ...token, text, role: 'food' });
-    // A verb's endings say nothing that the later steps need.
-    else if (token.role !== 'ending') found.push(token);
+    if (length === 0) found.push(token);
+    else found.push({ ...token, text: textOf(tokens.slice(i, i + length)), role: 'food' });
     i += Math.max(length, 1);
   }
   return found;

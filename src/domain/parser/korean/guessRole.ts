@@ -8,6 +8,8 @@ import { wordSet } from './wordSets';
 
 const LONGEST_ENDING = 6;
 const EATING_START = /^(먹[어었엇]|마[셔셨셧])/;
+/** Alone or with a particle: 댁에서. Every food so short is listed. */
+const ONE_SYLLABLE_NOUN = /^.([는를을]|에서|으로|부터|까지)?$/;
 /** Final consonants of the past tense and of verb stems, which no food name has: 했, 없, 많, 싫. */
 const VERB_FINALS = ['ㅆ', 'ㅂㅅ', 'ㄴㅎ', 'ㄹㅎ', 'ㅎ'];
 /** The same for the vowels that end a verb: 돌려, 채워. */
@@ -31,7 +33,7 @@ export function guessRole(word: string): Role {
   if (/^(.)\1$|^.(.).\2$/.test(word) && hasBatchim(word)) return 'adverb';
   if (isGivenName(word)) return 'person';
   if (looksConjugated(word)) return 'verb';
-  return word.length === 1 ? 'noun' : 'unknown';
+  return ONE_SYLLABLE_NOUN.test(word) ? 'noun' : 'unknown';
 }
 
 function isGivenName(word: string): boolean {

@@ -7,6 +7,7 @@ import { wordSet } from './wordSets';
 const mostlyOtherWords = wordSet(MOSTLY_OTHER_WORDS);
 const sometimesOtherWords = wordSet(SOMETIMES_OTHER_WORDS);
 const partsOfADish = wordSet(PARTS_OF_A_DISH);
+const SAID_OF_A_BELLY = /^(터[지져졌질]|부[르른름]|불[러렀]|[아고][프파픈픔팠])/;
 const LABEL_ENDING = /^([은는:]|으?로는?)$/;
 const FOOD_PARTICLE = /^([을를도만과와랑]|이랑|하고)$/;
 
@@ -27,8 +28,9 @@ function isSurelyFood(tokens: readonly Token[], index: number): boolean {
 /** 배 is a pear until it hurts, 차 is tea until one is in it, and 김 is laver except in "간 김에". */
 function isSurelyOtherWord(tokens: readonly Token[], index: number): boolean {
   if (hasNonFoodParticle(tokens, index)) return true;
+  if (SAID_OF_A_BELLY.test(tokens[index + 1]?.text ?? '')) return true;
   if (followsFood(tokens, index) || isCounted(tokens, index)) return false;
-  const before = tokens[index - 1];
+  const before = tokens[index - 1]?.role === 'adverb' ? tokens[index - 2] : tokens[index - 1];
   const next = nextWord(tokens, index);
   const followsAction =
     isVerb(before) || before?.role === 'otherCounter' || before?.role === 'noun';
@@ -39,8 +41,10 @@ function isSurelyOtherWord(tokens: readonly Token[], index: number): boolean {
 /** "밥 먹었어" is "I had a meal". It is rice when it is counted or goes with another food. */
 function isWordForMeal(tokens: readonly Token[], index: number): boolean {
   const before = tokens[wordBefore(tokens, index)];
+  const after = tokens[index + 1];
   return (
-    tokens[index + 1]?.text === '먹' &&
+    after?.role === 'eat' &&
+    after.text.startsWith('먹') &&
     !mayBeFood(before) &&
     before?.role !== 'comma' &&
     before?.role !== 'eat'

@@ -3,6 +3,9 @@ import { isAmount, isParticle, isSeparator, mayBeFood, textOf, type Token } from
 import { TRAILING_QUALITIES } from './words/nameParts';
 import { wordSet } from './wordSets';
 
+/** No dish is this long, and without a limit each word joined would cost more than the last. */
+const LONGEST_NAME = 30;
+
 const trailingQualities = wordSet(TRAILING_QUALITIES);
 
 /** Two words of a text, and the tokens on either side of them. */
@@ -11,6 +14,10 @@ interface Pair {
   first: Token;
   second: Token;
   after: Token | undefined;
+}
+
+function fitOneName(first: Token, second: Token): boolean {
+  return first.text.length + second.text.length <= LONGEST_NAME;
 }
 
 /** Two words that share one comma, particle or amount are one food: 소고기 미역국 한 그릇. */
@@ -46,7 +53,7 @@ export function joinNames(tokens: readonly Token[]): Token[] {
     let second = token;
     while (second.role === 'food' || second.role === 'quality') {
       const first = joined.at(-1);
-      if (!first || !mayBeFood(first)) break;
+      if (!first || !mayBeFood(first) || !fitOneName(first, second)) break;
       const text = joinedName({ before: joined.at(-2), first, second, after });
       if (text === undefined) break;
       joined.pop();
@@ -64,6 +71,7 @@ export function attachQualities(tokens: readonly Token[]): Token[] {
     while (token.role === 'food' || token.role === 'unknown') {
       const quality = attached[attached.length - 1];
       if (quality?.role !== 'quality' || attached.at(-2)?.role === 'not') break;
+      if (!fitOneName(quality, token)) break;
       attached.pop();
       token = { ...quality, text: textOf([quality, token]), role: token.role };
     }

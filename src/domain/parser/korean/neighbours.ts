@@ -1,13 +1,17 @@
 import { isAmount, isMark, isParticle, isVerb, type Token } from './token';
 
-const LOOK_AHEAD = 8;
+const CLAUSE_REACH = 8;
 const PLACE_PARTICLE = /^(에서|에선|서$)/;
 /** Particles of who, where, when and how, which the thing eaten does not take. */
 const NON_FOOD_PARTICLE =
   /^(에[서선게는도]|엔|한테|께서|부터|마다|처럼|보다|으?[로론]|쯤|들[과이하]|[이가의서표용]$)/;
 
-function ahead(tokens: readonly Token[], index: number): Token[] {
-  return tokens.slice(index + 1, index + LOOK_AHEAD);
+export function ahead(tokens: readonly Token[], index: number): Token[] {
+  return tokens.slice(index + 1, index + CLAUSE_REACH);
+}
+
+export function behind(tokens: readonly Token[], index: number): Token[] {
+  return tokens.slice(Math.max(0, index - CLAUSE_REACH), index);
 }
 
 /** What the sentence goes on to, past the word's particles, its amount and any adverbs. */

@@ -20,6 +20,8 @@ function piecesOf({ role, text }: Token, knownName: KnownName): KoreanPiece[] {
 /** The Korean foods of an NFC text, and its runs of Latin text and emoji, in order. */
 export function parseKorean(text: string, knownName: KnownName): KoreanPiece[] {
   const words = readTokens(respell(text.toLowerCase()));
-  const names = attachQualities(joinNames(findWholeNames(words, knownName)));
-  return foodsAmong(dropUneaten(names)).flatMap((food) => piecesOf(food, knownName));
+  const withKnownNames = findWholeNames(words, knownName);
+  const withAllNames = attachQualities(joinNames(withKnownNames));
+  const eaten = foodsAmong(dropUneaten(withAllNames));
+  return eaten.flatMap((food) => piecesOf(food, knownName));
 }

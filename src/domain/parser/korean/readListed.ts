@@ -22,6 +22,13 @@ export function longestOpening(
   return undefined;
 }
 
+/** A verb and its endings become one token: 먹 + 었 + 는데. */
+function prepend(token: Token, rest: Token[]): Token[] {
+  if (rest[0].role === 'ending') rest[0] = { ...token, text: token.text + rest[0].text };
+  else rest.unshift(token);
+  return rest;
+}
+
 /** Reads all of a text as listed tokens, or gives up. `deadEnds` keeps the search linear. */
 export function readListed(
   text: string,
@@ -36,7 +43,7 @@ export function readListed(
     const attempt = token.role + rest.length;
     if (!deadEnds.includes(attempt)) {
       const tokens = readListed(rest, token, true, deadEnds);
-      if (tokens) return [token].concat(tokens);
+      if (tokens) return prepend(token, tokens);
       deadEnds.push(attempt);
     }
     token = longestOpening(text, previous, isAttached, token.text.length - 1);

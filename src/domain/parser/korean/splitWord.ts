@@ -1,7 +1,7 @@
 import { guessRole } from './guessRole';
 import { listedEndingOf } from './koreanNames';
 import { longestOpening, readListed } from './readListed';
-import { isParticle, type Token } from './token';
+import { isNoun, isParticle, type Token } from './token';
 
 /** Unknown dishes end in these too (옹심이, 아사도), so they are particles only in mid-sentence. */
 const DOUBTFUL_PARTICLE = /^[이가도만로과와나의서다야요산식표용경들에엔은째론]$/;
@@ -9,6 +9,7 @@ const DOUBTFUL_PARTICLE = /^[이가도만로과와나의서다야요산식표용
 const UNLIKELY_PARTICLE = /^[나서다야요산식용경]$/;
 /** Any other syllable after a food may be the middle of a longer name: 미소가츠동. */
 const SURE_AFTER_FOOD = /^[랑와과에을를는]$/;
+const ONLY_OR_TOO = /^[만도][을은요]?$/;
 const WORD_START = /^ ?[가-힣a-z]/;
 
 /** A listed word and its particle before something unknown: 김밥이랑 + 하차푸리. */
@@ -24,7 +25,10 @@ function listedStart(word: string, previous: Token, isAttached: boolean): Token[
 
 /** The 식 of 언양식불고기 only looks like a particle, and the 이 of 신당동떡볶이랑 is not one. */
 function isSureCut(word: string, cut: number, [first, next]: readonly Token[]): boolean {
-  const isInsideName = next?.role === 'food' && first.role !== 'joiner';
+  // Few unlisted dishes are as short as two syllables, so 라그만 is not "only 라그".
+  const isTooShort = cut === 2 && ONLY_OR_TOO.test(first.text);
+  if (isTooShort && guessRole(word.slice(0, cut)) === 'unknown') return false;
+  const isInsideName = isNoun(next) && first.role !== 'joiner';
   if (isInsideName && DOUBTFUL_PARTICLE.test(first.text)) return false;
   return (listedEndingOf(word.slice(0, cut + 1)) ?? '').length < 2;
 }

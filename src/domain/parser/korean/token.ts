@@ -1,32 +1,32 @@
 export type Role =
-  | 'food'
-  | 'unknown'
-  | 'brand'
-  | 'latin'
-  | 'quality'
-  | 'person'
-  | 'me'
-  | 'time'
-  | 'noun'
-  | 'adverb'
-  | 'number'
-  | 'counter'
-  | 'otherCounter'
-  | 'amount'
-  | 'joiner'
-  | 'particle'
-  | 'eat'
-  | 'verb'
-  | 'ending'
-  | 'without'
-  | 'skipped'
-  | 'wish'
-  | 'no'
-  | 'not'
-  | 'notAfterVerb'
-  | 'comma'
-  | 'aside'
-  | 'stop';
+  | 'food' // 김밥
+  | 'unknown' // unlisted, and perhaps a dish: 하차푸리
+  | 'brand' // 스타벅스
+  | 'latin' // English words or an emoji, left to the English side
+  | 'quality' // matters to a gut: 매운
+  | 'person' // 엄마
+  | 'me' // 나는
+  | 'time' // 점심
+  | 'noun' // any other thing that is no food: 회사
+  | 'adverb' // 그냥
+  | 'number' // 두, 2
+  | 'counter' // 그릇
+  | 'otherCounter' // counts no food: 시간
+  | 'amount' // 조금, 150g
+  | 'joiner' // a particle that joins foods: 이랑
+  | 'particle' // any other: 를
+  | 'eat' // a verb of eating, cooking or ordering: 먹었다
+  | 'verb' // any other verb or adjective: 갔다
+  | 'ending' // 었, 다; joined to its verb once the word is read
+  | 'without' // 빼고
+  | 'skipped' // 굶었다
+  | 'wish' // 싶다
+  | 'no' // the 노 of 노양파
+  | 'not' // 안, 못
+  | 'notAfterVerb' // the 않고 of 먹지 않고
+  | 'comma' // also + / & and 그리고
+  | 'aside' // an opening bracket, a colon or a dash
+  | 'stop'; // the end of a sentence, a line or a bracket
 
 export interface Token {
   text: string;

@@ -10,7 +10,7 @@ export const PARTICLES = `
 짜리 들 들과 들이 들이랑 들하고 들은 들을 들도 용 용으로 표 산 식 이라도 라도 와는 과는 랑은 이랑은
 이다 다 임 입니다 이야 야 이요 요 이에요 예요 에요 이지 인데 이고 이라 이라서 라서 이지만 뿐 이었다
 였다 이었고 였고 이었어 였어 이었어요 였어요 이었음 였음 이었는데 였는데 이었습니다 였습니다 이라는
-라는 만요 도요 이구 이구요 구요 고요 이고요
+라는 만요 도요 이구 이구요 구요 고요 이고요 죠 이죠 이네요 네요 이라길래 라길래
 `;
 
 /** A particle has one form after a final consonant and another after a vowel. */
@@ -37,7 +37,8 @@ export const OTHER_COUNTERS = `
 export const AMOUNTS = `
 하나 둘 셋 넷 조금 쪼금 쪼끔 약간 살짝 소량 절반 반반 듬뿍 잔뜩 가득 왕창 한가득 곱빼기 곱배기 정도
 가량 대자 중자 소자 라지 레귤러 미디엄 스몰 톨 그란데 벤티 사이즈 세트 셋트 단품 추가 리필 조각 한입
-작은공기 큰공기 큰컵 작은컵 소컵 대용량 더블 하프 한상 일인분 이인분 삼인분
+작은공기 큰공기 큰컵 작은컵 소컵 대용량 더블 하프 한상 일인분 이인분 삼인분 쪼가리 부스러기 자투리
+꼬다리 싱글 파인트 쿼터 점보
 `;
 
 /** The food before these was left out of something that was eaten. */
