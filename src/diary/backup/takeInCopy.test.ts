@@ -114,6 +114,24 @@ describe('foods', () => {
     expect(foodsOfMeal(id)).toEqual(['coffee']);
   });
 
+  it('forgets a removed chip that on this phone names a food of the same meal', () => {
+    const id = addMeal(old, WHEN, 'coffee', { removedFoods: ['latte'] });
+    addMeal(phone, WHEN, 'latte');
+    rename(phone, 'latte', 'coffee');
+    restore();
+
+    expect(readMeal(phone, id)?.removedFoods).toEqual([]);
+  });
+
+  it('forgets a removed chip that the file makes a name of a food of the same meal', () => {
+    addMeal(old, WHEN, 'latte');
+    rename(old, 'latte', 'coffee');
+    const id = addMeal(phone, WHEN, 'coffee', { removedFoods: ['latte'] });
+    restore();
+
+    expect(readMeal(phone, id)?.removedFoods).toEqual([]);
+  });
+
   it('knows a renamed food whose old name was forgotten', () => {
     addMeal(old, WHEN, 'latte');
     restore();

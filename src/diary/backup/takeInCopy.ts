@@ -1,6 +1,7 @@
 import type { DiaryCopy, Entries, FoodCopy } from '@/domain/backup/diaryCopy';
 import type { Diary } from '../Diary';
-import { healthDays, mealFoods, meals, movements, photos, readings } from '../schema';
+import { clearRemovalsOf } from '../foods/writeFoods';
+import { foods, healthDays, mealFoods, meals, movements, photos, readings } from '../schema';
 import { changeSettings, readSettings } from '../settings';
 import { insertAll } from './insertAll';
 import { readIds } from './readIds';
@@ -20,8 +21,10 @@ export function entriesNewTo(diary: Diary, copy: DiaryCopy): Entries {
 export function takeInCopy(diary: Diary, copy: DiaryCopy): Entries {
   return diary.write(() => {
     const added = entriesNewTo(diary, copy);
+    const ownFoodIds = readIds(diary, foods);
     const foodIds = takeInFoods(diary, foodsToKeep(copy, added));
     insertEntries(diary, added, foodIds);
+    for (const id of ownFoodIds) clearRemovalsOf(diary, id);
     insertAll(diary, healthDays, copy.healthDays);
     insertAll(diary, readings, copy.readings);
     takeInSettings(diary, copy.settings, foodIds);
@@ -43,8 +46,8 @@ function foodIdsIn(entries: Entries): Set<string> {
 }
 
 function insertEntries(diary: Diary, added: Entries, foodIds: Record<string, string>): void {
-  const foodRows = added.meals.flatMap(({ id: mealId, foods }) =>
-    foods.map(({ id, source }, position) => ({ mealId, foodId: foodIds[id], source, position })),
+  const foodRows = added.meals.flatMap((meal) =>
+    meal.foods.map(({ id, source }, position) => ({ mealId: meal.id, foodId: foodIds[id], source, position })),
   );
   const mealPhotos = added.meals.flatMap((meal) =>
     meal.photos.map((photo, position) => ({ ...photo, mealId: meal.id, position })),
