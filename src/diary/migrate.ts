@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Database } from '@/services/Database';
 import firstTables from './migrations/0000_first_tables.sql';
 
-/** A diary's format version is the number of these that it has had. Never edit a released one. */
+/** A diary's format version is the number of these that it has had. Released ones never change. */
 export const MIGRATIONS: readonly string[] = [firstTables];
 
 export class NewerDiaryError extends Error {}

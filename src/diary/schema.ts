@@ -130,6 +130,11 @@ export const photos = sqliteTable(
   ],
 );
 
+/** Photos that an entry has given up. Their files can go only once that write has committed. */
+export const droppedPhotos = sqliteTable('dropped_photos', {
+  fileName: text('file_name').notNull(),
+});
+
 export const healthDays = sqliteTable('health_days', {
   day: text('day').primaryKey(),
   steps: integer('steps'),

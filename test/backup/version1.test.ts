@@ -26,7 +26,7 @@ it('opens a version 1 database with every row of every table', async () => {
 
 describe('a version 1 backup', () => {
   it('restores every entry, food, health day and reading', async () => {
-    const { drafts, place_lookups, settings, ...restored } = rows;
+    const { drafts, dropped_photos, place_lookups, settings, ...restored } = rows;
 
     expect(tableRows((await aPhoneRestoredFrom(backup)).diary)).toMatchObject(restored);
   });

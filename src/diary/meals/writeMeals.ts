@@ -30,6 +30,7 @@ export function saveMeal(diary: Diary, id: string, input: MealInput): void {
 export function removeMeal(diary: Diary, id: string): void {
   diary.write(() => {
     setFoodsOf(diary, id, []);
+    setPhotosOf(diary, 'mealId', id, []);
     diary.db.delete(meals).where(eq(meals.id, id)).run();
   });
 }

@@ -3,6 +3,10 @@ CREATE TABLE `drafts` (
 	`content` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `dropped_photos` (
+	`file_name` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `food_aliases` (
 	`key` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

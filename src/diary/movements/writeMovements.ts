@@ -23,6 +23,7 @@ export function saveMovement(diary: Diary, id: string, input: MovementInput): vo
 
 export function removeMovement(diary: Diary, id: string): void {
   diary.write(() => {
+    setPhotosOf(diary, 'movementId', id, []);
     diary.db.delete(movements).where(eq(movements.id, id)).run();
   });
 }

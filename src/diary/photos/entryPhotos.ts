@@ -2,7 +2,7 @@ import { eq, inArray, type SQLWrapper } from 'drizzle-orm';
 import { groupedBy } from '@/domain/collections';
 import type { Photo } from '@/domain/photo';
 import type { Diary } from '../Diary';
-import { photos } from '../schema';
+import { droppedPhotos, photos } from '../schema';
 
 /** The column that ties a photo to its entry. */
 type Owner = 'mealId' | 'movementId';
@@ -24,17 +24,19 @@ export function readPhotosOf(
   return (entryId) => byEntry.get(entryId)?.map((row) => row.photo) ?? [];
 }
 
+/** Call it inside a write, also before an entry is deleted, so that its files go with it. */
 export function setPhotosOf(
-  diary: Diary,
+  { db }: Diary,
   owner: Owner,
   entryId: string,
   entryPhotos: readonly Photo[],
 ): void {
-  diary.db.delete(photos).where(eq(photos[owner], entryId)).run();
+  const earlier = db.delete(photos).where(eq(photos[owner], entryId)).returning().all();
   entryPhotos.forEach((photo, position) => {
-    diary.db
-      .insert(photos)
+    db.insert(photos)
       .values({ ...photo, [owner]: entryId, position })
       .run();
   });
+  const dropped = earlier.filter(({ id }) => !entryPhotos.some((photo) => photo.id === id));
+  for (const { fileName } of dropped) db.insert(droppedPhotos).values({ fileName }).run();
 }

@@ -8,12 +8,12 @@ import { removeMeal } from '../meals/writeMeals';
 import { readMovement } from '../movements/readMovements';
 import { removeMovement, saveMovement } from '../movements/writeMovements';
 import { photos } from '../schema';
-import { lostFileRemover, removeStrayFiles } from './photoFiles';
+import { removeDroppedFiles, removeStrayFiles } from './photoFiles';
 
 async function aWatchedFolder() {
   const { diary, database } = await aDiary();
   const folder = fakePhotoStore();
-  diary.subscribe(lostFileRemover(diary, folder));
+  diary.subscribe(() => removeDroppedFiles(diary, folder));
 
   function stored(id = diary.newId()) {
     const photo = barePhoto(id, null);

@@ -1,9 +1,9 @@
-import { count, eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Photo } from '@/domain/photo';
 import type { PhotoStore } from '@/services/PhotoStore';
 import type { Diary } from '../Diary';
 import { readDrafts } from '../drafts';
-import { photos } from '../schema';
+import { droppedPhotos, photos } from '../schema';
 
 type Folder = Pick<PhotoStore, 'list' | 'remove'>;
 
@@ -12,51 +12,28 @@ type Folder = Pick<PhotoStore, 'list' | 'remove'>;
  * form or a restore has written files whose rows are still to come.
  */
 export function removeStrayFiles(diary: Diary, folder: Folder): void {
-  const wanted = readFileNames(diary);
-  for (const { form } of readDrafts(diary))
-    form?.photos.forEach((photo) => wanted.add(photo.fileName));
+  const saved = diary.db.select({ fileName: photos.fileName }).from(photos).all();
+  const putAside = readDrafts(diary).flatMap(({ form }) => form?.photos ?? []);
+  const wanted = new Set([...saved, ...putAside].map((photo) => photo.fileName));
   for (const fileName of folder.list()) if (!wanted.has(fileName)) folder.remove(fileName);
 }
 
-/** For a form that closes: removes the files of those of its photos that it did not save. */
-export function removeUnsavedFiles(diary: Diary, folder: Folder, held: readonly Photo[]): void {
-  for (const { id, fileName } of held) {
-    const rows = diary.db.select({ id: photos.id }).from(photos).where(eq(photos.id, id)).all();
+/** Removes the files of those of these photos that no entry has. */
+export function removeUnsavedFiles(
+  { db }: Diary,
+  folder: Folder,
+  held: readonly Pick<Photo, 'fileName'>[],
+): void {
+  for (const { fileName } of held) {
+    const rows = db.select().from(photos).where(eq(photos.fileName, fileName)).all();
     if (rows.length === 0) folder.remove(fileName);
   }
 }
 
-/**
- * Gives the function to call after each change, which removes the files of the photos that the diary
- * has lost since. It reads their names only after a change that touched a photo.
- */
-export function lostFileRemover(diary: Diary, folder: Folder): () => void {
-  let mark = readMark(diary);
-  let fileNames = readFileNames(diary);
-
-  return () => {
-    const latestMark = readMark(diary);
-    if (latestMark === mark) return;
-    const remaining = readFileNames(diary);
-    for (const fileName of fileNames) if (!remaining.has(fileName)) folder.remove(fileName);
-    mark = latestMark;
-    fileNames = remaining;
-  };
-}
-
-/** Losing a photo changes the count, unless another took its place, which is then the last row. */
-function readMark({ db }: Diary): string {
-  const total = db.select({ count: count() }).from(photos).all();
-  const last = db
-    .select({ id: photos.id })
-    .from(photos)
-    .orderBy(sql`rowid DESC`)
-    .limit(1)
-    .all();
-  return JSON.stringify([total, last]);
-}
-
-function readFileNames({ db }: Diary): Set<string> {
-  const rows = db.select({ fileName: photos.fileName }).from(photos).values();
-  return new Set(rows.map(([fileName]) => fileName));
+export function removeDroppedFiles(diary: Diary, folder: Folder): void {
+  const dropped = diary.db.select().from(droppedPhotos).all();
+  if (dropped.length === 0) return;
+  // Outside `write`, since no screen shows this table. A file that stays is a stray at launch.
+  diary.db.delete(droppedPhotos).run();
+  removeUnsavedFiles(diary, folder, dropped);
 }

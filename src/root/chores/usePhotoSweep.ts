@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { lostFileRemover, removeStrayFiles } from '@/diary/photos/photoFiles';
+import { removeDroppedFiles, removeStrayFiles } from '@/diary/photos/photoFiles';
 import { tidyUp } from '@/diary/photos/tidyUp';
 import { useDiary } from '@/shared/providers/DiaryContext';
 import { useServices } from '@/shared/providers/ServicesContext';
@@ -11,7 +11,6 @@ export function usePhotoSweep(): void {
 
   useEffect(() => {
     tidyUp(() => removeStrayFiles(diary, photos));
-    const removeLostFiles = lostFileRemover(diary, photos);
-    return diary.subscribe(() => tidyUp(removeLostFiles));
+    return diary.subscribe(() => tidyUp(() => removeDroppedFiles(diary, photos)));
   }, [diary, photos]);
 }
