@@ -7,13 +7,16 @@ export type Exif = Record<string, unknown>;
 const DATE_AND_TIME = /^(\d{4})[:-](\d\d)[:-](\d\d)[ T]((?:[01]\d|2[0-3])(?::[0-5]\d){1,2})/;
 const OFFSET = /^([+-])(0\d|1[0-4]):([0-5]\d)/;
 
+/** A camera whose clock was never set counts from 1970, 1980 or 2000. */
+const FIRST_REAL_DAY = '2001-01-01';
+
 /** In the zone that the photo names, or else the phone's. A time still to come is no time. */
 export function exifMoment(exif: Exif, phoneZone: Zone, now: Instant): Moment | null {
   const parts = DATE_AND_TIME.exec(String(exif.DateTimeOriginal));
   if (!parts) return null;
   const [, year, month, date, time] = parts;
   const day = `${year}-${month}-${date}`;
-  if (!isDay(day)) return null;
+  if (!isDay(day) || day < FIRST_REAL_DAY) return null;
 
   const moment = momentOnWall(namedZone(exif) ?? phoneZone, `${day}T${time}`);
   return isTooFarAhead(moment.at, now) ? null : moment;
