@@ -31,7 +31,5 @@ function diaryDay({ day, entries }: ReportDay, context: EntryContext): Markup {
   const movementCount = entries.filter((entry) => entry.kind === 'movement').length;
   const summary = movementCount === 0 ? 'No movement logged' : counted(movementCount, 'movement');
   const heading = markup`<header><h2>${dayInPattern(day, 'EEEE d MMMM y', 'en')}</h2> <small>${summary}</small></header>`;
-  const [first, ...rest] = entries.map((entry) => diaryEntry(entry, context));
-  // WebKit ignores `break-after: avoid`, so a heading is held to its first entry by a block.
-  return markup`<section><div class="whole">${heading}${first}</div>${rest}</section>`;
+  return markup`<section>${heading}${entries.map((entry) => diaryEntry(entry, context))}</section>`;
 }

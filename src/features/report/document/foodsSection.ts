@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Companion } from '@/domain/map/foodContext';
 import { LIST_MINIMUM } from '@/domain/map/foodMap';
 import type { Report, ReportFood } from '@/domain/report/buildReport';
-import { percent } from './englishWords';
+import { percentWords } from '@/i18n/percentWords';
 import { markup, type Markup } from './markup';
 import { summarySection } from './parts';
 
@@ -17,7 +17,7 @@ export function foodsSection(t: TFunction, { foods, allMeals }: Report): Markup 
   const { loose, followed } = allMeals;
   return summarySection(
     TITLE,
-    `Of all meals, ${percent(loose, followed)} were followed by a loose movement (${loose} of ${followed})`,
+    `Of all meals, ${percentWords(loose, followed)} were followed by a loose movement (${loose} of ${followed})`,
     markup`<table class="foods">
       <tr>
         <th width="18%">Food</th><th width="17%">Then loose</th><th width="9%">Then hard</th>
@@ -41,10 +41,10 @@ function foodRow(t: TFunction, stat: ReportFood): Markup {
   ];
   return markup`<tr>
     <td class="cut"><b>${food.name}</b></td>
-    <td><b>${percent(loose, followed)}</b> <small>${loose} of ${followed}</small></td>
+    <td><b>${percentWords(loose, followed)}</b> <small>${loose} of ${followed}</small></td>
     <td>${hard}</td>
     <td>${evidence === 'consistent' ? markup`<b>${verdict}</b>` : verdict}</td>
-    <td class="cut">${companion && markup`${companion.food.name} <small>${withoutIt(companion)}</small>`}</td>
+    <td class="cut">${companion && markup`${companion.food.name} <small>(${withoutIt(companion)})</small>`}</td>
   </tr>`;
 }
 

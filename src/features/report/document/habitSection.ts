@@ -1,7 +1,6 @@
 import { BANDS, typesIn } from '@/domain/bristol';
-import { habitFigures, type HabitDay } from '@/domain/habit/habitDays';
+import type { HabitDay } from '@/domain/habit/habitDays';
 import { habitLine, type HabitLine } from '@/domain/habit/habitLine';
-import { daysBetween } from '@/domain/time';
 import { dayInPattern } from '@/i18n/timeWords';
 import { markup, type Markup } from './markup';
 import { summarySection } from './parts';
@@ -29,7 +28,7 @@ export function habitSection(days: readonly HabitDay[]): Markup {
     'Over time',
     gaps.length > 0 ? `${key}. Shaded: not logged` : key,
     markup`<svg role="img" aria-label="${key}" viewBox="${-LABELS_WIDTH} 0 ${LABELS_WIDTH + PLOT_WIDTH + 1} ${DATES_BASELINE + 2}">
-      ${gaps}${typeRows(line)}${countBars(line, days)}${dateLabels(days)}
+      ${gaps}${typeRows(line)}${countBars(line)}${dateLabels(days)}
     </svg>`,
   );
 }
@@ -50,17 +49,11 @@ function typeRows({ rows, stretches, marks, path }: HabitLine): Markup {
     <path class="guide" d="${guides}"/><path class="line" d="${path}"/>${dots}`;
 }
 
-function countBars({ columns }: HabitLine, days: readonly HabitDay[]): Markup {
-  const start = days[0].day;
-  const rates = columns.map(
-    ({ first, last }) =>
-      habitFigures(days.slice(daysBetween(start, first), daysBetween(start, last) + 1))
-        .perLoggedDay,
-  );
-  const highest = Math.ceil(Math.max(1, ...rates));
-  const bars = columns.map((column, index) => {
+function countBars({ columns }: HabitLine): Markup {
+  const highest = Math.ceil(Math.max(1, ...columns.map((column) => column.perLoggedDay)));
+  const bars = columns.map((column) => {
     const width = Math.min(column.width * 0.7, COUNTS.widest);
-    const height = (COUNTS.height * rates[index]) / highest;
+    const height = (COUNTS.height * column.perLoggedDay) / highest;
     return markup`<rect class="count" x="${column.x - width / 2}" y="${COUNTS.bottom - height}" width="${width}" height="${height}"/>`;
   });
   const top = COUNTS.bottom - COUNTS.height;
@@ -72,7 +65,7 @@ function countBars({ columns }: HabitLine, days: readonly HabitDay[]): Markup {
 /** Each stands in the middle of its part of the axis, so none runs off an end. */
 function dateLabels(days: readonly HabitDay[]): Markup[] {
   const count = Math.min(DATE_COUNT, days.length);
-  const pattern = days.length > 365 ? 'MMM y' : 'd MMM';
+  const pattern = days.length > 365 ? 'd MMM y' : 'd MMM';
   return Array.from({ length: count }, (_, place) => {
     const index = Math.floor(((place + 0.5) * days.length) / count);
     const x = ((index + 0.5) * PLOT_WIDTH) / days.length;

@@ -14,6 +14,7 @@ const TYPES = BRISTOL_TYPES.map((type) => {
   return `.type${type} { background: ${fill}; color: ${mark}; fill: ${fill}; }`;
 }).join('\n');
 
+/** A day stays on one page, so that no entry is without its date. The first stays with the title. */
 const BASE = `
 * { box-sizing: border-box; margin: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
@@ -29,7 +30,7 @@ section { margin-top: 14px; }
 section header { padding-bottom: 3px; border-bottom: 1px solid ${ink}; }
 .digit { display: inline-block; width: 16px; border-radius: 8px; font: 600 10px/16px ${FONTS}; text-align: center; }
 .cut { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
-.whole, article, #summary section { break-inside: avoid; }`;
+article, section ~ section { break-inside: avoid; }`;
 
 const SUMMARY = `
 #summary .masthead { align-items: flex-end; }

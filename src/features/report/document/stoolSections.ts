@@ -3,7 +3,7 @@ import pluralize from 'pluralize';
 import { BANDS, countInBand, typesIn, type Band, type BristolType } from '@/domain/bristol';
 import type { HabitFigures } from '@/domain/habit/habitDays';
 import { consistencyName } from '@/i18n/stoolWords';
-import { percent } from './englishWords';
+import { percentWords } from '@/i18n/percentWords';
 import { markup, type Markup } from './markup';
 import { noneRecorded, summarySection, typeDigit } from './parts';
 
@@ -46,7 +46,7 @@ export function stoolFormSection(
   function group(band: Band): Markup {
     const count = countInBand(typeCounts, band);
     return markup`<div class="band" style="flex:${typesIn(band).length}">
-      <p><b>${t(`scale.band.${band}`)} ${percent(count, movementCount)}</b> <small>${count} of ${movementCount}</small></p>
+      <p><b>${t(`scale.band.${band}`)} ${percentWords(count, movementCount)}</b> <small>${count} of ${movementCount}</small></p>
       <div class="columns">${typesIn(band).map(column)}</div>
     </div>`;
   }
