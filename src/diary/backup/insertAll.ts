@@ -14,13 +14,15 @@ export function insertAll<Table extends SQLiteTable>(
   table: Table,
   rows: Table['$inferInsert'][],
 ): void {
-  const fields = Object.entries(getTableColumns(table))
+  const keys = Object.entries(getTableColumns(table))
     .filter(([, column]) => !column.generated)
-    .map(([key]) => sql`value ->> ${key}`);
+    .map(([key]) => key);
+  const fields = keys.map((_, index) => sql`value ->> ${`$[${index}]`}`);
 
-  for (const batch of batchesOf(rows, ROWS_A_BATCH)) {
+  for (const batch of batchesOf<Record<string, unknown>>(rows, ROWS_A_BATCH)) {
+    const json = JSON.stringify(batch.map((row) => keys.map((key) => row[key])));
     // Without a WHERE, SQLite takes the ON of ON CONFLICT for a join's.
-    const batchRows = sql`SELECT ${sql.join(fields, sql`, `)} FROM json_each(${JSON.stringify(batch)}) WHERE TRUE`;
+    const batchRows = sql`SELECT ${sql.join(fields, sql`, `)} FROM json_each(${json}) WHERE TRUE`;
     db.insert(table).select(batchRows).onConflictDoNothing().run();
   }
 }
