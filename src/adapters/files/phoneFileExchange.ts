@@ -3,6 +3,7 @@ import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-sys
 import { shareAsync, type SharingOptions } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type { ExportKind, FileExchange, OutgoingFile, PickedFile } from '@/services/FileExchange';
+import { deleteIfThere } from '../deleteIfThere';
 
 const FOLDER = 'exchange';
 
@@ -12,7 +13,7 @@ const FILE_TYPES: Record<ExportKind, SharingOptions> = {
 };
 
 export function phoneFileExchange(): FileExchange {
-  return { create, pick, clear: () => remove(new Directory(Paths.cache, FOLDER)) };
+  return { create, pick, clear: () => deleteIfThere(new Directory(Paths.cache, FOLDER)) };
 }
 
 function create(name: string, kind: ExportKind): OutgoingFile {
@@ -21,7 +22,7 @@ function create(name: string, kind: ExportKind): OutgoingFile {
   return {
     append: (bytes) => withHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes)),
     share: () => shareAsync(file.uri, FILE_TYPES[kind]),
-    discard: () => remove(file),
+    discard: () => deleteIfThere(file),
   };
 }
 
@@ -36,7 +37,7 @@ async function pick(): Promise<PickedFile | undefined> {
     // file, which a cloud app may not let us seek in.
     await (Platform.OS === 'ios' ? picked.move(file) : picked.copy(file));
   } catch (error) {
-    remove(file);
+    deleteIfThere(file);
     throw error;
   }
 
@@ -47,7 +48,7 @@ async function pick(): Promise<PickedFile | undefined> {
         handle.offset = start;
         return handle.readBytes(length);
       }),
-    discard: () => remove(file),
+    discard: () => deleteIfThere(file),
   };
 }
 
@@ -64,8 +65,4 @@ function withHandle<T>(file: File, mode: FileMode, work: (handle: FileHandle) =>
   } finally {
     handle.close();
   }
-}
-
-function remove(item: File | Directory): void {
-  if (item.exists) item.delete();
 }

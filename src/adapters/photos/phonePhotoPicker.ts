@@ -15,7 +15,8 @@ import {
   type PickedPhoto,
 } from '@/services/PhotoPicker';
 import { readDocumentExif } from '../../../modules/photo-exif';
-import { deleteIfThere, emptyPictureCaches, readAsJpeg } from './pictureFiles';
+import { deleteIfThere } from '../deleteIfThere';
+import { emptyPictureCaches, readAsJpeg } from './pictureFiles';
 
 const OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], exif: true };
 const ANDROID_10 = 29;

@@ -2,7 +2,8 @@ import { File, type Directory } from 'expo-file-system';
 import { Image } from 'expo-image';
 import type { PhotoStore } from '@/services/PhotoStore';
 import { privateFolder } from '../privateFolder';
-import { deleteIfThere, emptyPictureCaches, readAsJpeg } from './pictureFiles';
+import { deleteIfThere } from '../deleteIfThere';
+import { emptyPictureCaches, readAsJpeg } from './pictureFiles';
 
 export function phonePhotoStore(folderName: string): PhotoStore {
   let made: Directory | undefined;

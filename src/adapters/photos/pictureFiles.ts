@@ -1,13 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import type { PhotoSize } from '@/services/PhotoStore';
+import { deleteIfThere } from '../deleteIfThere';
 
 /** Where expo-image-picker and expo-image-manipulator leave their files, on both phones. */
 const CACHE_FOLDERS = ['ImagePicker', 'ImageManipulator'];
-
-export function deleteIfThere(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
-}
 
 export function emptyPictureCaches(): void {
   for (const name of CACHE_FOLDERS) deleteIfThere(new Directory(Paths.cache, name));

@@ -3,6 +3,7 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { PAPER_MARGIN } from '@/domain/report/paper';
 import type { Pdf, Printer, PrintJob } from '@/services/Printer';
+import { deleteIfThere } from '../deleteIfThere';
 
 /** Where expo-print writes, in the cache of both platforms. */
 const PRINT_FOLDER = 'Print';
@@ -11,7 +12,7 @@ export function phonePrinter(): Printer {
   return {
     print,
     freeBytes: () => Paths.availableDiskSpace,
-    clear: () => removeFolder(new Directory(Paths.cache, PRINT_FOLDER)),
+    clear: () => deleteIfThere(new Directory(Paths.cache, PRINT_FOLDER)),
   };
 }
 
@@ -34,10 +35,6 @@ async function print({ html, paper, fileName }: PrintJob): Promise<Pdf> {
 
   return {
     share: () => shareAsync(pdf.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' }),
-    discard: () => removeFolder(folder),
+    discard: () => deleteIfThere(folder),
   };
-}
-
-function removeFolder(folder: Directory): void {
-  if (folder.exists) folder.delete();
 }
