@@ -3,7 +3,6 @@ import { Image } from 'expo-image';
 import { AppState } from 'react-native';
 import { readMealPage } from '@/diary/meals/readMeals';
 import type { Exif } from '@/domain/exif';
-import { barePhoto } from '@/domain/photo';
 import type { Phone } from './aPhone';
 import { aPickedPhoto } from './fakes/fakePhotoPicker';
 import { tap } from './screens';
@@ -11,13 +10,6 @@ import { tap } from './screens';
 export const IN_SEOUL = { GPSLatitude: 37.5, GPSLongitude: 127 };
 
 export const savedMeals = ({ diary }: Phone) => readMealPage(diary, undefined);
-
-/** A photo whose file is on the phone, for an entry that a test adds. */
-export async function aStoredPhoto({ services }: Phone, id = 'photo') {
-  const photo = barePhoto(id, null);
-  await services.photos.write(photo.fileName, Buffer.from(id));
-  return photo;
-}
 
 export async function choosePhoto({ services }: Phone, exif: Exif) {
   services.photoPicker.pick.mockResolvedValueOnce(aPickedPhoto(exif));

@@ -1,12 +1,10 @@
-import type { Photo } from '@/domain/photo';
-import { makePdf, type PdfRequest } from '@/features/report/pdf/makePdf';
+import type { Watcher } from '@/diary/slowWork';
+import { makePdf, type PdfProgress, type PdfRequest } from '@/features/report/pdf/makePdf';
 import { aDiary } from './aDiary';
 import { fakePhotoStore } from './fakes/fakePhotoStore';
 import { fakePrinter } from './fakes/fakePrinter';
 
-type PdfOptions = Partial<
-  PdfRequest & Pick<Parameters<typeof makePdf>[1], 'signal' | 'onProgress'>
->;
+type PdfOptions = Partial<PdfRequest & Watcher<PdfProgress>>;
 
 /** As much of a phone as a PDF needs, which runs in Node. */
 export async function aPrintingPhone(time?: { now?: string; zone?: string }) {
@@ -16,23 +14,19 @@ export async function aPrintingPhone(time?: { now?: string; zone?: string }) {
 
 export type PrintingPhone = Awaited<ReturnType<typeof aPrintingPhone>>;
 
-/** Stores a file whose bytes are its name, and gives the record that an entry takes. */
-export async function aStoredPhoto({ services }: PrintingPhone, name: string): Promise<Photo> {
-  await services.photos.write(`${name}.jpg`, Buffer.from(name));
-  return { id: name, fileName: `${name}.jpg`, takenAt: null, lat: null, lng: null };
-}
-
 /** Makes the PDF without its screen: for 1–10 March 2026, with every photo. */
 export function pdfOn({ diary, services }: PrintingPhone, options: PdfOptions = {}) {
   const { signal = new AbortController().signal, onProgress = () => {}, ...request } = options;
   return makePdf(
+    diary,
+    services,
     {
       period: { first: '2026-03-01', last: '2026-03-10' },
       photoChoice: { meal: true, movement: true },
       region: { country: 'GB', uses24Hours: true },
       ...request,
     },
-    { diary, services, signal, onProgress },
+    { signal, onProgress },
   );
 }
 

@@ -1,6 +1,7 @@
 import { addMeal, addMovement } from '../aDiary';
 import { aPhone } from '../aPhone';
-import { aStoredPhoto, printedOn } from '../reportSteps';
+import { aStoredPhoto } from '../aStoredPhoto';
+import { printedOn } from '../reportSteps';
 import { openApp, tap, type } from '../screens';
 
 describe('9. PDF order', () => {

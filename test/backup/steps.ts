@@ -2,9 +2,10 @@ import { strFromU8, strToU8 } from 'fflate';
 import { readDiaryCopy } from '@/diary/backup/readDiaryCopy';
 import { restoreDiary } from '@/diary/backup/restoreDiary';
 import { shareAsJson, shareAsZip } from '@/diary/backup/shareDiary';
-import type { Watcher } from '@/diary/backup/slowWork';
+import type { Watcher } from '@/diary/slowWork';
 import { openBackup } from '@/domain/backup/openBackup';
 import { aDiary, addMeal, addMovement } from '../aDiary';
+import { aStoredPhoto } from '../aStoredPhoto';
 import { fakeFileExchange, sourceOf } from '../fakes/fakeFileExchange';
 import { fakePhotoStore } from '../fakes/fakePhotoStore';
 
@@ -26,20 +27,10 @@ export function halfWay(act: (cancel: () => void) => void): Watcher {
   };
 }
 
-export async function storedPhoto(
-  { diary, services }: Phone,
-  jpeg: Uint8Array = strToU8('a picture'),
-) {
-  const id = diary.newId();
-  const fileName = `${id}.jpg`;
-  await services.photos.write(fileName, jpeg);
-  return { id, fileName, takenAt: null, lat: null, lng: null };
-}
-
 /** Two meals and a movement, with a photo on one of each. */
 export async function withEntries<AnyPhone extends Phone>(phone: AnyPhone) {
-  const plate = await storedPhoto(phone, strToU8('picture of a plate'));
-  const bowl = await storedPhoto(phone, strToU8('picture of a bowl'));
+  const plate = await aStoredPhoto(phone, 'picture of a plate');
+  const bowl = await aStoredPhoto(phone, 'picture of a bowl');
   addMeal(phone.diary, '2026-03-08 19:00', '김치찌개랑 밥');
   addMeal(phone.diary, '2026-03-10 08:00', 'toast with butter', { photos: [plate] });
   addMovement(phone.diary, '2026-03-10 11:00', 6, { note: 'after a run', photos: [bowl] });

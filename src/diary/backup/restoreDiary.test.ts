@@ -14,7 +14,7 @@ import { eraseEverything } from '../eraseEverything';
 import { readMealsWhere } from '../meals/readMeals';
 import { saveMeal } from '../meals/writeMeals';
 import { readTally } from './readDiaryCopy';
-import { CancelledError } from './slowWork';
+import { CancelledError } from '../slowWork';
 
 async function expectEmpty(phone: Phone) {
   expect(await contentsOf(phone)).toEqual(await contentsOf(await aNewPhone()));

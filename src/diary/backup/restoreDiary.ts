@@ -5,7 +5,7 @@ import type { PhotoStore } from '@/services/PhotoStore';
 import type { Diary } from '../Diary';
 import { photos } from '../schema';
 import { readIds } from './readIds';
-import { stepper, type Watcher } from './slowWork';
+import { stepper, type Watcher } from '../slowWork';
 import { entriesNewTo, takeInCopy } from './takeInCopy';
 
 export interface RestorePreview {

@@ -1,4 +1,5 @@
-import { aNewPhone, aPhoneRestoredFrom, contentsOf, storedPhoto, zipOf } from '@test/backup/steps';
+import { aStoredPhoto } from '@test/aStoredPhoto';
+import { aNewPhone, aPhoneRestoredFrom, contentsOf, zipOf } from '@test/backup/steps';
 import { tableRows } from '@test/backup/tableRows';
 import * as fc from 'fast-check';
 import { BRISTOL_TYPES } from '@/domain/bristol';
@@ -98,7 +99,7 @@ async function aPhoneWith(plan: ValueOf<typeof anyDiary>) {
   const stored = (photos: ValueOf<typeof photo>[]) =>
     Promise.all(
       photos.map(async ({ jpeg, takenAt, position }) => ({
-        ...(await storedPhoto(phone, jpeg)),
+        ...(await aStoredPhoto(phone, jpeg)),
         takenAt,
         ...position,
       })),

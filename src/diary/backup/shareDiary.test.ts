@@ -2,7 +2,7 @@ import { addMeal } from '@test/aDiary';
 import { aNewPhone, aPhoneInUse, halfWay, jsonOf, lastShared, zipOf } from '@test/backup/steps';
 import { strFromU8, unzipSync } from 'fflate';
 import { readSettings } from '../settings';
-import { CancelledError } from './slowWork';
+import { CancelledError } from '../slowWork';
 
 describe('the JSON export', () => {
   it('names its format and version, even for an empty diary', async () => {

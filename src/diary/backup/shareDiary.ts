@@ -11,7 +11,7 @@ import type { Diary } from '../Diary';
 import { changeSettings } from '../settings';
 import { todayIn } from '../today';
 import { readDiaryCopy } from './readDiaryCopy';
-import { stepper, type Watcher } from './slowWork';
+import { stepper, type Watcher } from '../slowWork';
 
 export async function shareAsJson(
   diary: Diary,

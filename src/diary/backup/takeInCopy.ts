@@ -47,7 +47,12 @@ function foodIdsIn(entries: Entries): Set<string> {
 
 function insertEntries(diary: Diary, added: Entries, foodIds: Record<string, string>): void {
   const foodRows = added.meals.flatMap((meal) =>
-    meal.foods.map(({ id, source }, position) => ({ mealId: meal.id, foodId: foodIds[id], source, position })),
+    meal.foods.map(({ id, source }, position) => ({
+      mealId: meal.id,
+      foodId: foodIds[id],
+      source,
+      position,
+    })),
   );
   const mealPhotos = added.meals.flatMap((meal) =>
     meal.photos.map((photo, position) => ({ ...photo, mealId: meal.id, position })),

@@ -1,10 +1,10 @@
+import { aStoredPhoto } from '@test/aStoredPhoto';
 import { addMeal } from '@test/aDiary';
 import {
   aNewPhone,
   aPhoneInUse,
   aPhoneRestoredFrom,
   contentsOf,
-  storedPhoto,
   zipOf,
   type Phone,
 } from '@test/backup/steps';
@@ -70,7 +70,7 @@ it('opens a JSON export that was zipped on a Mac', async () => {
 describe('a photo whose bytes are a zip themselves', () => {
   async function aPhoneWithThatPhoto() {
     const odd = await aNewPhone();
-    addMeal(odd.diary, '2026-03-10 08:00', 'rice', { photos: [await storedPhoto(odd, zip)] });
+    addMeal(odd.diary, '2026-03-10 08:00', 'rice', { photos: [await aStoredPhoto(odd, zip)] });
     return odd;
   }
 

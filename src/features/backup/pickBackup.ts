@@ -1,4 +1,4 @@
-import { CancelledError, type Watcher } from '@/diary/backup/slowWork';
+import { CancelledError, type Watcher } from '@/diary/slowWork';
 import { openBackup, type Backup } from '@/domain/backup/openBackup';
 import type { FileExchange } from '@/services/FileExchange';
 

@@ -1,6 +1,7 @@
+import { aStoredPhoto } from '@test/aStoredPhoto';
 import { addMeal } from '@test/aDiary';
 import { aPhone } from '@test/aPhone';
-import { aStoredPhoto, savedMeals } from '@test/photoSteps';
+import { savedMeals } from '@test/photoSteps';
 import { openApp, settle, tap } from '@test/screens';
 import { act, screen } from '@testing-library/react-native';
 import { changeSettings } from '@/diary/settings';

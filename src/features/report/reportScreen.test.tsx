@@ -1,7 +1,8 @@
+import { aStoredPhoto } from '@test/aStoredPhoto';
 import { screen } from '@testing-library/react-native';
 import { addMeal, addMovement } from '@test/aDiary';
 import { aPhone } from '@test/aPhone';
-import { aStoredPhoto, printedOn } from '@test/reportSteps';
+import { printedOn } from '@test/reportSteps';
 import { control, openApp, settle, tap, type, wait } from '@test/screens';
 import { PRINT_TIME_LIMIT } from './pdf/printInTime';
 
@@ -92,7 +93,7 @@ describe('photos', () => {
 
   it('says that one could not be read', async () => {
     const { photos } = await openReport();
-    photos.remove('toast.jpg');
+    await photos.clear();
     await tap('Make PDF');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/1 photo couldn’t be read/);

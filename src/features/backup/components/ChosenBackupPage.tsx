@@ -7,7 +7,7 @@ import { PageScroll } from '@/shared/components/page/PageScroll';
 import { PushedPage } from '@/shared/components/page/PushedPage';
 import { useDiary } from '@/shared/providers/DiaryContext';
 import { useServices } from '@/shared/providers/ServicesContext';
-import { useSlowWork } from '../hooks/useSlowWork';
+import { useSlowWork } from '@/shared/hooks/useSlowWork';
 import type { PickedBackup } from '../pickBackup';
 import { PreviewCard } from './PreviewCard';
 import { RestoredPage } from './RestoredPage';

@@ -5,7 +5,7 @@ import { Cancellable } from '@/shared/atoms/Cancellable';
 import { ErrorLine } from '@/shared/atoms/ErrorLine';
 import { ProgressBar } from '@/shared/atoms/ProgressBar';
 import { faultWords } from '../faultWords';
-import type { SlowWork } from '../hooks/useSlowWork';
+import type { SlowWork } from '@/shared/hooks/useSlowWork';
 
 interface WorkFooterProps {
   work: SlowWork<unknown>;
@@ -23,7 +23,7 @@ export function WorkFooter({ work, action, working, failed }: WorkFooterProps): 
     <>
       {state.step === 'working' && (
         <Cancellable onCancel={cancel}>
-          <ProgressBar label={working} share={state.share} />
+          <ProgressBar label={working} share={state.progress ?? 0} />
         </Cancellable>
       )}
       {state.step === 'failed' && <ErrorLine message={faultWords(t, state.error) ?? failed} />}

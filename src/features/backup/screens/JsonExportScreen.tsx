@@ -13,7 +13,7 @@ import { useDiary } from '@/shared/providers/DiaryContext';
 import { useServices } from '@/shared/providers/ServicesContext';
 import { TallyCard } from '../components/TallyCard';
 import { WorkFooter } from '../components/WorkFooter';
-import { useSlowWork } from '../hooks/useSlowWork';
+import { useSlowWork } from '@/shared/hooks/useSlowWork';
 
 export default function JsonExportScreen(): ReactElement {
   const { t } = useTranslation();

@@ -19,7 +19,7 @@ import { useServices } from '@/shared/providers/ServicesContext';
 import { useSettings } from '@/shared/store/ambient';
 import { TallyCard } from '../components/TallyCard';
 import { WorkFooter } from '../components/WorkFooter';
-import { useSlowWork } from '../hooks/useSlowWork';
+import { useSlowWork } from '@/shared/hooks/useSlowWork';
 
 export default function MakeBackupScreen(): ReactElement {
   const { t } = useTranslation();

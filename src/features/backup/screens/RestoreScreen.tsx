@@ -10,7 +10,7 @@ import { FactRow } from '@/shared/components/rows/FactRow';
 import { useServices } from '@/shared/providers/ServicesContext';
 import { ChosenBackupPage } from '../components/ChosenBackupPage';
 import { faultWords } from '../faultWords';
-import { useSlowWork } from '../hooks/useSlowWork';
+import { useSlowWork } from '@/shared/hooks/useSlowWork';
 import { pickBackup } from '../pickBackup';
 
 export default function RestoreScreen(): ReactElement {

@@ -1,12 +1,15 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PDF_PHOTO_LIMIT } from '@/domain/report/reportPhotos';
 import { Button } from '@/shared/atoms/Button';
 import { Cancellable } from '@/shared/atoms/Cancellable';
 import { ErrorLine } from '@/shared/atoms/ErrorLine';
 import { ProgressBar } from '@/shared/atoms/ProgressBar';
-import { usePdfExport } from '../hooks/usePdfExport';
-import type { PdfProgress, PdfRequest } from '../pdf/makePdf';
+import { useSlowWork } from '@/shared/hooks/useSlowWork';
+import { useDiary } from '@/shared/providers/DiaryContext';
+import { useServices } from '@/shared/providers/ServicesContext';
+import { makePdf, type MadePdf, type PdfProgress, type PdfRequest } from '../pdf/makePdf';
+import { PdfFailure, problemOf } from '../pdf/PdfFailure';
 
 /** The rest of the bar is for laying out the pages, which reports no progress. */
 const PHOTOS_SHARE = 0.8;
@@ -16,20 +19,33 @@ interface ExportControlsProps {
   isDisabled: boolean;
 }
 
+/** The work ends with the component, so a share sheet never opens over another screen. */
 export function ExportControls({ request, isDisabled }: ExportControlsProps): ReactElement {
   const { t } = useTranslation();
-  const { state, start, cancel } = usePdfExport(request);
-  const made = 'made' in state ? state.made : undefined;
+  const diary = useDiary();
+  const services = useServices();
+  const [made, setMade] = useState<MadePdf>();
+  const { state, start, cancel } = useSlowWork<void, PdfProgress>(async (watcher) => {
+    const ready = made ?? (await makePdf(diary, services, request, watcher));
+    setMade(ready);
+    await ready.pdf.share().catch((cause: unknown) => {
+      // The phone may have emptied its cache, so the next try starts afresh.
+      setMade(undefined);
+      throw new PdfFailure('notShared', { cause });
+    });
+  });
 
   return (
     <>
-      {state.step === 'making' && (
+      {state.step === 'working' && !made && (
         <Cancellable onCancel={cancel}>
           <WorkDone progress={state.progress} />
         </Cancellable>
       )}
       {state.step === 'failed' && (
-        <ErrorLine message={t(`report.problem.${state.problem}`, { limit: PDF_PHOTO_LIMIT })} />
+        <ErrorLine
+          message={t(`report.problem.${problemOf(state.error)}`, { limit: PDF_PHOTO_LIMIT })}
+        />
       )}
       {made && made.missingPhotoCount > 0 && (
         <ErrorLine message={t('report.missingPhotos', { count: made.missingPhotoCount })} />
@@ -37,7 +53,7 @@ export function ExportControls({ request, isDisabled }: ExportControlsProps): Re
       <Button
         label={made ? t('report.share') : t('report.make')}
         isDisabled={isDisabled}
-        isBusy={state.step === 'making' || state.step === 'sharing'}
+        isBusy={state.step === 'working'}
         onPress={start}
       />
     </>

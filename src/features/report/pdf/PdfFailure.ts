@@ -1,4 +1,4 @@
-export type PdfProblem = 'tooManyPhotos' | 'tooLong' | 'noSpace' | 'timedOut' | 'failed';
+type PdfProblem = 'tooManyPhotos' | 'tooLong' | 'noSpace' | 'timedOut' | 'notShared' | 'failed';
 
 /** Why there is no PDF, in terms that the user can act on. */
 export class PdfFailure extends Error {
@@ -8,4 +8,8 @@ export class PdfFailure extends Error {
   ) {
     super(`The PDF was not made: ${problem}`, options);
   }
+}
+
+export function problemOf(error: unknown): PdfProblem {
+  return error instanceof PdfFailure ? error.problem : 'failed';
 }

@@ -1,5 +1,7 @@
+import { aStoredPhoto } from '@test/aStoredPhoto';
 import { addMeal, addMovement } from '@test/aDiary';
-import { aPrintingPhone, aStoredPhoto, pdfOn, printedOn } from '@test/reportSteps';
+import { aPrintingPhone, pdfOn, printedOn } from '@test/reportSteps';
+import { CancelledError } from '@/diary/slowWork';
 import { PDF_PHOTO_LIMIT } from '@/domain/report/reportPhotos';
 import { PRINT_TIME_LIMIT } from './printInTime';
 
@@ -55,7 +57,8 @@ describe('photos', () => {
 
   it('marks the place of one whose file is gone, and keeps the others', async () => {
     const phone = await aPhoneWithPhotos(2);
-    phone.services.photos.remove('photo0.jpg');
+    const { photos } = phone.services;
+    photos.remove(photos.list()[0]);
     await pdfOn(phone);
 
     expect(printedOn(phone)).toMatchObject({
@@ -76,8 +79,9 @@ describe('photos', () => {
     const phone = await aPhoneWithPhotos(5);
     const shrink = jest.spyOn(phone.services.photos, 'shrink');
     const work = new AbortController();
-    await pdfOn(phone, { signal: work.signal, onProgress: () => work.abort() });
+    const making = pdfOn(phone, { signal: work.signal, onProgress: () => work.abort() });
 
+    await expect(making).rejects.toThrow(CancelledError);
     expect(shrink).toHaveBeenCalledTimes(1);
   });
 });

@@ -1,5 +1,6 @@
 import type { Diary } from '@/diary/Diary';
 import { readReport } from '@/diary/report/readReport';
+import { CancelledError, type Watcher } from '@/diary/slowWork';
 import { paperIn } from '@/domain/report/paper';
 import { chosenPhotoFiles, PDF_PHOTO_LIMIT, type PhotoChoice } from '@/domain/report/reportPhotos';
 import type { Period } from '@/domain/time';
@@ -33,18 +34,13 @@ export interface MadePdf {
   missingPhotoCount: number;
 }
 
-interface PdfWork {
-  diary: Diary;
-  services: Pick<Services, 'photos' | 'printer'>;
-  signal: AbortSignal;
-  onProgress: (progress: PdfProgress) => void;
-}
-
-/** Gives nothing, and leaves no file, once the signal has aborted or the diary was deleted. */
+/** Throws, and leaves no file, once it is cancelled or the diary is erased. */
 export async function makePdf(
+  diary: Diary,
+  services: Pick<Services, 'photos' | 'printer'>,
   { period, photoChoice, region }: PdfRequest,
-  { diary, services, signal: cancelled, onProgress }: PdfWork,
-): Promise<MadePdf | undefined> {
+  { signal: cancelled, onProgress }: Watcher<PdfProgress>,
+): Promise<MadePdf> {
   const { printer } = services;
   const signal = AbortSignal.any([cancelled, diary.untilErased()]);
   const report = readReport(diary, period);
@@ -57,7 +53,7 @@ export async function makePdf(
     onProgress: (photosDone) => onProgress({ photosDone, photoCount }),
     onFailure: (cause) => failIfDiskIsFull(printer, cause),
   });
-  if (signal.aborted) return undefined;
+  if (signal.aborted) throw new CancelledError();
 
   onProgress({ photosDone: photoCount, photoCount });
   const paper = paperIn(region.country);
@@ -70,14 +66,11 @@ export async function makePdf(
   if (new TextEncoder().encode(html).length > HTML_BYTE_LIMIT) throw new PdfFailure('tooLong');
 
   const fileName = `Afterfork-${period.first}-to-${period.last}.pdf`;
-  const pdf = await printInTime(printer, { html, paper, fileName }).catch((cause: unknown) => {
-    failIfDiskIsFull(printer, cause);
+  const job = { html, paper, fileName };
+  const pdf = await printInTime(printer, job, signal).catch((cause: unknown) => {
+    if (!signal.aborted) failIfDiskIsFull(printer, cause);
     throw cause;
   });
-  if (signal.aborted) {
-    pdf.discard();
-    return undefined;
-  }
   return { pdf, missingPhotoCount: [...photos.values()].filter((jpeg) => jpeg === null).length };
 }
 

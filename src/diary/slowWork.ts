@@ -1,10 +1,9 @@
-import type { Diary } from '../Diary';
+import type { Diary } from './Diary';
 
-/** The screen's side of slow work. */
-export interface Watcher {
+/** The screen's side of slow work. Progress as a number is the share done, from 0 to 1. */
+export interface Watcher<Progress = number> {
   signal: AbortSignal;
-  /** From 0 to 1. */
-  onProgress: (share: number) => void;
+  onProgress: (progress: Progress) => void;
 }
 
 export class CancelledError extends Error {

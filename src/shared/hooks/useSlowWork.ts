@@ -1,21 +1,23 @@
 import { useEffect, useRef, useState } from 'react';
-import { CancelledError, letScreenDraw, type Watcher } from '@/diary/backup/slowWork';
+import { CancelledError, letScreenDraw, type Watcher } from '@/diary/slowWork';
 
-export type WorkState<Result> =
+type WorkState<Result, Progress> =
   | { step: 'idle' }
-  | { step: 'working'; share: number }
+  | { step: 'working'; progress?: Progress }
   | { step: 'done'; result: Result }
   | { step: 'failed'; error: unknown };
 
-export interface SlowWork<Result> {
-  state: WorkState<Result>;
+export interface SlowWork<Result, Progress = number> {
+  state: WorkState<Result, Progress>;
   start: () => void;
   cancel: () => void;
 }
 
 /** Runs `work` once at a time. Leaving the screen cancels it. */
-export function useSlowWork<Result>(work: (watcher: Watcher) => Promise<Result>): SlowWork<Result> {
-  const [state, setState] = useState<WorkState<Result>>({ step: 'idle' });
+export function useSlowWork<Result, Progress = number>(
+  work: (watcher: Watcher<Progress>) => Promise<Result>,
+): SlowWork<Result, Progress> {
+  const [state, setState] = useState<WorkState<Result, Progress>>({ step: 'idle' });
   const running = useRef<AbortController>(undefined);
 
   useEffect(() => () => running.current?.abort(), []);
@@ -24,9 +26,10 @@ export function useSlowWork<Result>(work: (watcher: Watcher) => Promise<Result>)
     if (running.current) return;
     running.current = new AbortController();
     const { signal } = running.current;
-    const onProgress = (share: number): void => setState({ step: 'working', share });
+    const onProgress = (progress: Progress): void => setState({ step: 'working', progress });
 
-    onProgress(0);
+    setState({ step: 'working' });
+    // Reading years of diary holds the thread, so the progress bar is drawn first.
     await letScreenDraw();
     await work({ signal, onProgress }).then(
       (result) => setState({ step: 'done', result }),
