@@ -3,3 +3,12 @@ export function once<T>(build: () => T): () => T {
   let value: T | undefined;
   return () => (value ??= build());
 }
+
+/** The same for a table that is built one part at a time, such as the words of one letter. */
+export function oncePer<Key, T>(build: (key: Key) => T): (key: Key) => T {
+  const values = new Map<Key, T>();
+  return (key) => {
+    if (!values.has(key)) values.set(key, build(key));
+    return values.get(key) as T;
+  };
+}

@@ -1,4 +1,5 @@
-import { once } from '../once';
+import { groupedBy } from '../../collections';
+import { once, oncePer } from '../once';
 import { hasSameLetters, slipsAllowedIn, slipsBetween } from '../slips';
 import { listedRole } from './lexicon';
 import { vocabulary } from './vocabulary';
@@ -7,18 +8,14 @@ const SHORTEST_FOOD = 4;
 // Mistaking a dish for an ordinary word would lose it, so that takes a longer word.
 const SHORTEST_OTHER_WORD = 6;
 
-const wordsByOutline = once(() => {
-  const words = new Map<string, string[]>();
-  for (const word of vocabulary()) {
-    const outline = outlineOf(word);
-    words.set(outline, [...(words.get(outline) ?? []), word]);
-  }
-  return words;
-});
+const wordsByInitial = once(() => groupedBy(vocabulary(), (word) => word[0]));
+const wordsByOutline = oncePer((initial: string) =>
+  groupedBy(wordsByInitial().get(initial) ?? [], outlineOf),
+);
 
 /** The listed word that a typo stands for. It gives the typo a role, and never changes its spelling. */
 export function nearWord(typo: string): string | undefined {
-  return wordsByOutline()
+  return wordsByOutline(typo[0])
     .get(outlineOf(typo))
     ?.find((word) => isNear(typo, word));
 }
@@ -36,5 +33,5 @@ function isNear(typo: string, word: string): boolean {
 /** Most typos keep a word's first letter and its set of consonants. */
 function outlineOf(word: string): string {
   const consonants = word.replaceAll('k', 'c').replace(/[aeiouyh]/g, '');
-  return word[0] + [...new Set(consonants)].sort().join('');
+  return [...new Set(consonants)].sort().join('');
 }

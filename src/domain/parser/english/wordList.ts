@@ -4,11 +4,10 @@
  */
 export function entriesOf(list: string): string[][] {
   return list
-    .split('\n')
-    .flatMap((line) => line.split(','))
-    .map((entry) => entry.trim())
-    .filter((entry) => entry !== '')
-    .map((entry) => entry.split(' = '));
+    .replaceAll('\n', ',')
+    .split(',')
+    .map((entry) => entry.trim().split(' = '))
+    .filter(([name]) => name !== '');
 }
 
 export function wordSetOf(list: string): Set<string> {
