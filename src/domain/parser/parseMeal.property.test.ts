@@ -14,7 +14,10 @@ const food = fc.constantFrom(...listedEnglishFoods());
 const word = fc.oneof(
   { weight: 4, arbitrary: wordOf(Object.values(FOOD_LISTS).flat()) },
   { weight: 4, arbitrary: fc.oneof(...Object.values(ROLE_LISTS).map(wordOf)) },
-  { weight: 1, arbitrary: fc.constantFrom(',', '\n', '2', 'xacuti', 'Sannas', 'chiken') },
+  {
+    weight: 1,
+    arbitrary: fc.constantFrom(',', '\n', '2', 'xacuti', 'Sannas', 'chiken', 'do-si-dos'),
+  },
 );
 const meal = fc.array(word, { maxLength: 12 }).map((words) => words.join(' '));
 const anyText = fc.oneof(
@@ -26,6 +29,10 @@ const anyText = fc.oneof(
 
 it('reads any text without throwing or giving a blank name', () => {
   check(anyText, (text) => foods(text).every((name) => name.trim() !== ''));
+});
+
+it('never gives a name with an empty key', () => {
+  check(anyText, (text) => foods(text).every((name) => foodKey(name) !== ''));
 });
 
 it('never gives a food twice', () => {

@@ -84,6 +84,10 @@ describe("the user's own foods", () => {
     ]);
   });
 
+  it('are found without their hyphens', () => {
+    expect(foods('cock a leekie', [{ name: 'cock-a-leekie' }])).toEqual(['cock-a-leekie']);
+  });
+
   it('never split a longer name', () => {
     const known = [{ name: 'milk' }, { name: 'leek' }, { name: 'soup' }];
 

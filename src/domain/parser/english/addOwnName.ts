@@ -10,10 +10,12 @@ const GIVES_WAY: readonly Role[] = ['ordinary', 'person', 'venue', 'brand'];
 /** Makes one of the user's names a phrase that the parser finds. */
 export function addOwnName(ownFoods: PhraseTree, name: string): void {
   if (isListedEnglishFood(name)) return;
-  const words = splitWords(name);
-  const term = ownTerm(tidyEnglishName(name), readTerms(words));
-  const stems = words.map((word) => word.stem);
-  if (term) addPhrase(ownFoods, stems, term);
+  for (const spelling of new Set([name, name.replace(/\b-\b/g, ' ')])) {
+    const words = splitWords(spelling);
+    const term = ownTerm(tidyEnglishName(name), readTerms(words));
+    const stems = words.map((word) => word.stem);
+    if (term) addPhrase(ownFoods, stems, term);
+  }
 }
 
 function ownTerm(name: string, terms: readonly Term[]): Term | undefined {

@@ -1,18 +1,31 @@
+import { once } from '../once';
 import { describedAfter, foodsOf, listedFood } from './foodsOf';
 import { nameOf } from './nameOf';
 import { isFood, KEPT_IN_A_NAME, type Term } from './term';
+import { wordSetOf } from './wordList';
+import { SIZES } from './words/amounts';
+
+const sizes = once(() => wordSetOf(SIZES));
 
 /** Replaces each run of name words with its foods, and leaves the words around them in place. */
 export function buildNames(terms: readonly Term[]): Term[] {
   const built: Term[] = [];
   let run: Term[] = [];
   for (const term of terms) {
-    if (KEPT_IN_A_NAME.has(term.role) || term.role === 'descriptor' || term.role === 'brand') {
+    if (term.role === 'brand' && run.at(-1)?.role === 'food') {
+      // A brand opens the next name: "toastie | Walkers crisps".
+      addRun(built, run, term);
+      run = [term];
+    } else if (
+      KEPT_IN_A_NAME.has(term.role) ||
+      term.role === 'descriptor' ||
+      term.role === 'brand'
+    ) {
       if (run.length === 0 && isNoSugar(built, term)) built.push(term);
       else run.push(term);
     } else if (term.role === 'free' && isFood(run.at(-1))) {
       run.push({ role: 'qualifier', name: `${nameOf(run.splice(-1))}-free` });
-    } else {
+    } else if (!isSizeInsideName(run, term)) {
       if (run.length > 0) addRun(built, run, term);
       run = [];
       built.push(term.role === 'emoji' ? { ...term, role: 'food' } : term);
@@ -25,6 +38,12 @@ export function buildNames(terms: readonly Term[]): Term[] {
 /** Dictation runs on, and "coffee no sugar toast" is not about sugar toast. */
 function isNoSugar(built: readonly Term[], term: Term): boolean {
   return term.name === 'sugar' && built.at(-1)?.role === 'without';
+}
+
+/** A size does not part "decaf" from its drink: "decaf grande latte", "lactose-free 5% yogurt". */
+function isSizeInsideName(run: readonly Term[], { name }: Term): boolean {
+  if (run.length === 0 || !(sizes().has(name) || name.endsWith('%'))) return false;
+  return run.every((term) => term.role === 'qualifier');
 }
 
 function addRun(built: Term[], run: readonly Term[], next?: Term): void {

@@ -3,11 +3,17 @@ import { wordOf } from './nameOf';
 import { isUnlisted, matchAt, readTerms } from './readTerms';
 import { splitWords } from './splitWords';
 import { isFood, KEPT_IN_A_NAME, type FoodGroup, type Term } from './term';
+import { FOODS_IN_THE_PLURAL } from './words/spellings';
 
 /** Unlike parsing, this drops no word and no sign: the user chose the name. */
 export function tidyEnglishName(typed: string): string {
   const name = typed.replace(/ ?& ?/g, ' and ').trim();
   const words = splitWords(name);
+  const isOnePlural = words.length === 1 && /[^']s$/.test(name);
+  const otherFood = isOnePlural && FOODS_IN_THE_PLURAL.get(words[0].stem);
+  if (otherFood) return otherFood;
+
+  // Each phrase is respelt, and the signs and spaces between phrases are copied as typed.
   let tidy = '';
   let position = 0;
   for (let start = 0; start < words.length;) {

@@ -7,8 +7,7 @@ const LONG_WORD_IN_ING = /.{4}ing$/;
 
 /** The foods in a run of name words that holds at least one. */
 export function foodsOf(run: readonly Term[]): Term[] {
-  let end = run.length;
-  while (!isFood(run[end - 1]) && !(run[end - 1].role === 'form' && isFood(run[end - 2]))) end--;
+  const end = endOfLastName(run);
   const words = run.slice(0, end).filter((_, index) => isKept(run, index));
 
   const isOne = words.length === 1 || isOneName(words);
@@ -23,6 +22,13 @@ export function foodsOf(run: readonly Term[]): Term[] {
   if (inverted) return [inverted];
   if (end < run.length) foods.push(describedAfter(foods.splice(-1)[0], run.slice(end)));
   return foods;
+}
+
+/** A name ends with a food, or with a form of one such as "onion powder". The rest describes it. */
+function endOfLastName(run: readonly Term[]): number {
+  let end = run.length;
+  while (!isFood(run[end - 1]) && !(run[end - 1].role === 'form' && isFood(run[end - 2]))) end--;
+  return end;
 }
 
 /** A food with the words typed after it put in front: "eggs scrambled", "bread gluten free". */

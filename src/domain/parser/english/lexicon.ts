@@ -3,9 +3,10 @@ import { FOOD_LISTS, ROLE_LISTS } from './lists';
 import { addPhrase, termOfWord, type PhraseTree } from './phraseTree';
 import { stemsOf } from './splitWords';
 import type { Ending, FoodGroup, Role, Term } from './term';
-import { entriesOf } from './wordList';
+import { entriesOf, wordSetOf } from './wordList';
 import { MEANINGS_ALONE } from './words/describing';
 import { ENDINGS, ENDINGS_BY_GROUP } from './words/endings';
+import { KINDS } from './words/kinds';
 
 interface Lexicon {
   phrases: PhraseTree;
@@ -24,6 +25,7 @@ const endings = once(
 export const lexicon = once((): Lexicon => {
   const built: Lexicon = { phrases: {}, foods: new Map() };
   addFoods(built);
+  addKinds(built);
   addOtherWords(built.phrases);
   return built;
 });
@@ -44,6 +46,16 @@ function addFoods({ phrases, foods }: Lexicon): void {
       };
       for (const spelling of spellings) foods.set(spelling, term);
       addSpellings(phrases, spellings, term);
+    }
+  }
+}
+
+function addKinds({ phrases, foods }: Lexicon): void {
+  for (const family of KINDS) {
+    const kinds = [...wordSetOf(family.kinds)].map(stemsOf);
+    for (const name of wordSetOf(family.foods)) {
+      const food = foods.get(name);
+      if (food) kinds.forEach((kind) => addPhrase(phrases, [...stemsOf(name), ...kind], food));
     }
   }
 }

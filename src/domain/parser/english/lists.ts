@@ -9,7 +9,13 @@ import { FOOD_EMOJI } from './words/emoji';
 import * as everyday from './words/everydayWords';
 import * as grammar from './words/grammar';
 import * as pantry from './words/pantry';
-import { FIRST_NAMES, OUTINGS, PEOPLE, VENUES } from './words/peopleAndPlaces';
+import {
+  CITIES_AND_COUNTRIES,
+  FIRST_NAMES,
+  OUTINGS,
+  PEOPLE,
+  VENUES,
+} from './words/peopleAndPlaces';
 import * as plant from './words/plantFoods';
 import * as treats from './words/treats';
 import * as uneaten from './words/uneaten';
@@ -40,7 +46,6 @@ export const ROLE_LISTS: Record<Exclude<Role, 'food' | 'unknown'>, string[]> = {
   not: [uneaten.NOT],
   wish: [uneaten.WISHES],
   habit: [uneaten.HABITS],
-  substitute: [uneaten.SUBSTITUTES],
   correction: [uneaten.CORRECTIONS],
   removed: [uneaten.REMOVED],
   leftOut: [uneaten.LEFT_OUT],
@@ -65,10 +70,16 @@ export const ROLE_LISTS: Record<Exclude<Role, 'food' | 'unknown'>, string[]> = {
   link: [describing.LINKS],
   form: [describing.FORMS],
   descriptor: [describing.PREPARATIONS, describing.OPINIONS, brands.SHOPS],
-  amount: [amounts.NUMBERS, amounts.UNITS, amounts.PORTIONS, amounts.NUTRIENTS],
+  amount: [amounts.NUMBERS, amounts.UNITS, amounts.SIZES, amounts.PORTIONS, amounts.NUTRIENTS],
   emoji: [FOOD_EMOJI],
   brand: [brands.BRANDS],
   venue: [VENUES],
   person: [PEOPLE, FIRST_NAMES],
-  ordinary: [uneaten.STILL_EATEN, OUTINGS, ...Object.values(diary), ...Object.values(everyday)],
+  ordinary: [
+    uneaten.STILL_EATEN,
+    OUTINGS,
+    CITIES_AND_COUNTRIES,
+    ...Object.values(diary),
+    ...Object.values(everyday),
+  ],
 };

@@ -3,8 +3,11 @@ import { eatenFoods } from './eatenFoods';
 import { joinFillings } from './joinFillings';
 import type { PhraseTree } from './phraseTree';
 import { readTerms } from './readTerms';
+import { readVerbPairs } from './readVerbPairs';
 import { settleByContext } from './settleByContext';
 import { splitWords } from './splitWords';
+import type { Term } from './term';
+import { FOODS_IN_THE_PLURAL } from './words/spellings';
 
 const WEB_ADDRESS = /(?:https?:\/\/|www\.)\S+/gi;
 // "TomatoSoup", but not "McFlurry".
@@ -14,9 +17,16 @@ const LOWER_CASE_WORD = /(?:^|\s)[a-z]/;
 /** The names of the foods eaten in a text without Hangul, in order. */
 export function parseEnglish(text: string, ownFoods: PhraseTree): string[] {
   const words = splitWords(readable(text));
-  const terms = joinFillings(readTerms(words, ownFoods));
-  const named = settleByContext(buildNames(terms));
-  return eatenFoods(named).map((food) => food.name);
+  let terms = readTerms(words, ownFoods);
+  terms = joinFillings(terms);
+  terms = buildNames(terms);
+  terms = settleByContext(terms);
+  terms = readVerbPairs(terms);
+  return eatenFoods(terms).map(storedName);
+}
+
+function storedName({ name, isPlural }: Term): string {
+  return (isPlural && FOODS_IN_THE_PLURAL.get(name)) || name;
 }
 
 function readable(text: string): string {

@@ -13,7 +13,7 @@ const SMALL_WORDS = new Set<Role>([
   'habit',
 ]);
 // With no limit, a text of nothing but such words would be read once for each of them.
-const MOST_SMALL_WORDS = 12;
+export const MOST_SMALL_WORDS = 12;
 const CLAUSE_ENDS = new Set<Role>(['wish', 'stop', 'comma', 'self', 'eating', 'habit']);
 /** Nobody leaves these out of another food, so "no sugar and toast" is toast eaten. */
 const STANDS_ALONE = new Set<FoodGroup | undefined>([
@@ -24,7 +24,13 @@ const STANDS_ALONE = new Set<FoodGroup | undefined>([
   'snack',
   'fruit',
 ]);
-const TOPPINGS = new Set<FoodGroup | undefined>(['vegetable', 'flavour', 'cheese', 'generic']);
+export const TOPPINGS = new Set<FoodGroup | undefined>([
+  'vegetable',
+  'flavour',
+  'cheese',
+  'generic',
+]);
+const REFERS_BACK = ['some', 'it', 'them', 'a'];
 
 export function skipSmallWords(terms: readonly Term[], start: number): number {
   const limit = Math.min(terms.length, start + MOST_SMALL_WORDS);
@@ -39,6 +45,36 @@ export function endOfClause(terms: readonly Term[], start: number): number {
   return index;
 }
 
+/** Where the foods end that were only wanted, or that someone else had. */
+export function endOfUneatenClause(terms: readonly Term[], start: number): number {
+  let end = endOfClause(terms, start);
+  while (isListGoingOn(terms, end)) end = endOfClause(terms, end + 1);
+  return isEatenAfterAll(terms, end) ? start : end;
+}
+
+/** "The kids had pizza, chips and beans", but not "…pizza, soup for me" or "…, soup instead". */
+function isListGoingOn(terms: readonly Term[], comma: number): boolean {
+  if (terms[comma]?.role !== 'comma' || !isFood(terms[comma - 1]) || !isFood(terms[comma + 1]))
+    return false;
+  const after = terms[comma + 2]?.role;
+  const isLastOfSeveral = terms[comma - 2]?.role === 'comma' && after === undefined;
+  if (after !== 'and' && after !== 'or' && after !== 'comma' && !isLastOfSeveral) return false;
+  const turn = terms[endOfClause(terms, comma + 1)]?.name;
+  return turn !== 'me' && turn !== 'instead';
+}
+
+/** "Was craving cake, so I had some": the "I had" names nothing else. */
+function isEatenAfterAll(terms: readonly Term[], end: number): boolean {
+  const verb = terms
+    .slice(end, end + 4)
+    .findIndex((term) => term.role === 'eating' || term.role === 'not');
+  if (verb < 0 || terms[end + verb].role === 'not') return false;
+  const object = terms.slice(end + verb + 1, endOfClause(terms, end + verb + 1));
+  const refersBack = object[0]?.role === 'amount' || REFERS_BACK.includes(object[0]?.name);
+  return refersBack && !object.some(isFood);
+}
+
+/** Where the foods end that a "no" or "without" leaves out. */
 export function endOfLeftOut(terms: readonly Term[], start: number): number {
   let last = skipSmallWords(terms, terms[start]?.name === ':' ? start + 1 : start);
   if (!isFood(terms[last])) return start;
@@ -74,18 +110,4 @@ function linkAfter(terms: readonly Term[], food: number): { link?: Role; next: n
     link,
     next: link === 'or' || terms[at + 1]?.name === 'the' ? skipSmallWords(terms, at + 1) : at + 1,
   };
-}
-
-/** The indexes of the foods that a word such as "removed" points back to. */
-export function foodsTakenBack(terms: readonly Term[], index: number): number[] {
-  // In "chicken, skin removed" it points to the skin.
-  if (['ordinary', 'amount'].includes(terms[index - 1]?.role)) return [];
-  let food = index - 1;
-  while (food > index - MOST_SMALL_WORDS && !isFood(terms[food])) food--;
-  if (!isFood(terms[food])) return [];
-  const isSecondTopping =
-    terms[food - 1]?.role === 'and' &&
-    TOPPINGS.has(terms[food].group) &&
-    TOPPINGS.has(terms[food - 2]?.group);
-  return isSecondTopping ? [food - 2, food] : [food];
 }

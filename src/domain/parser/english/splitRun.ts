@@ -5,6 +5,7 @@ import { DISH_STYLES, FLAVOURING_DRINKS } from './words/compounds';
 
 const styles = once(() => wordSetOf(DISH_STYLES));
 const flavouringDrinks = once(() => wordSetOf(FLAVOURING_DRINKS));
+const NEVER_IN_A_DRINK = /(?:sauce|dressing|gravy|ketchup|mustard|mayonnaise|salsa|vitamin)$/;
 
 // A longer run is a list of strange words, and splitting it keeps the time in line with the text.
 const MOST_TERMS_IN_A_NAME = 8;
@@ -38,17 +39,19 @@ export function isOneName(run: readonly Term[]): boolean {
   });
 }
 
+/** Whether an ending accepts a food before it: soup accepts leek. */
 export function fits(food: Term, ending: Ending | undefined): boolean {
   const group = flavouringDrinks().has(food.name) ? 'flavour' : food.group;
   if (!group || !ending) return false;
   return ending.after.includes(group) || ending.aloneAfter.includes(group);
 }
 
+/** Whether a term belongs at the front of the name that follows it. */
 function joins(term: Term, name: readonly Term[]): boolean {
   if (name.length === MOST_TERMS_IN_A_NAME) return false;
   if (!term.group || name[0].role === 'form') return true;
   if (name.some((other) => other.name === term.name)) return false;
-  if (name[0].role === 'link') return !term.isPlural || !name[0].name.endsWith('ed');
+  if (name[0].role === 'link') return !name[0].name.endsWith('ed') || canCoat(term);
   if (!canDescribe(term, name[name.length - 1])) return false;
 
   const foods = name.filter(isFood).length;
@@ -57,8 +60,14 @@ function joins(term: Term, name: readonly Term[]): boolean {
   return ending !== undefined && foods < ending.mostFoods && ending.after.includes(term.group);
 }
 
-/** "Egg salad" is a dish, but "eggs salad" and "soup salad" are lists. */
+/** "Honey glazed ham" is a dish, but "eggs glazed ham" and "coffee glazed donut" are lists. */
+function canCoat({ name, group, isPlural }: Term): boolean {
+  return !isPlural && (group !== 'drink' || flavouringDrinks().has(name));
+}
+
+/** "Egg salad" is a dish, but "eggs salad", "soup salad" and "hot sauce beer" are lists. */
 function canDescribe(food: Term, next: Term): boolean {
+  if (next.group === 'drink' && NEVER_IN_A_DRINK.test(food.name)) return false;
   const isWholeDish = food.group === 'dish' && food.ending?.isDish && !food.name.endsWith(' salad');
   return !food.isPlural && !(isWholeDish && (next.group === 'dish' || next.group === 'bread'));
 }

@@ -1,4 +1,5 @@
 import { stemOf } from './stem';
+import { vocabulary } from './vocabulary';
 
 export interface Word {
   typed: string;
@@ -7,16 +8,39 @@ export interface Word {
   isMisspelt?: boolean;
 }
 
-// A word, a number, a dash beside a space, or any sign but a hyphen or a quotation mark.
-const PIECES = /\p{L}[\p{L}\p{M}]*(?:'\p{L}+)*|\d+(?:[.:/⁄]\d+)*%?| -|- |[^ '"“”„«»_-]/gu;
+// A word with its apostrophes and hyphens, a number, a dash beside a space, or any other sign but
+// a quotation mark. The "free" of "gluten-free" is always a word of its own.
+const PIECES =
+  /\p{L}[\p{L}\p{M}]*(?:['-](?![Ff]ree)[\p{L}\p{M}]+)*|\d+(?:[.:/⁄]\d+)*%?| -|- |[^ '"“”„«»_-]/gu;
+const PLAIN_WORDS = /^[a-z ]+$/;
+const LONGEST_SYLLABLE = 3;
 
 export function splitWords(text: string): Word[] {
-  return (text.match(PIECES) ?? []).map((piece) => {
+  const words: Word[] = [];
+  for (const piece of text.match(PIECES) ?? []) {
     const typed = piece.trim() || '\n';
-    return { typed, stem: stemOf(typed.toLowerCase()) };
-  });
+    if (typed.length > 1 && typed.includes('-')) words.push(...splitHyphens(typed));
+    else words.push(toWord(typed));
+  }
+  return words;
 }
 
-export function stemsOf(text: string): string[] {
-  return splitWords(text).map((word) => word.stem);
+/** The stems of a list's entry. Nearly all are plain words, which are much quicker to split. */
+export function stemsOf(entry: string): string[] {
+  if (PLAIN_WORDS.test(entry)) return entry.split(' ').map(stemOf);
+  return splitWords(entry).map((word) => word.stem);
+}
+
+function toWord(typed: string): Word {
+  return { typed, stem: stemOf(typed.toLowerCase()) };
+}
+
+/** A hyphen is a space, except in an unlisted name of short or strange parts: "cock-a-leekie". */
+function splitHyphens(typed: string): Word[] {
+  const parts = typed.split('-').map(toWord);
+  const listed = parts.filter((part) => vocabulary().has(part.stem));
+  const isOneName =
+    listed.length < parts.length &&
+    listed.every(({ stem }) => stem.length <= LONGEST_SYLLABLE && stem !== 'no');
+  return isOneName ? [{ typed, stem: parts.map((part) => part.stem).join('') }] : parts;
 }

@@ -6,10 +6,10 @@ import { entriesOf, wordSetOf } from './wordList';
 import { PLURALS_WITH_OWN_MEANING, SPELLINGS } from './words/spellings';
 
 const PLURAL_ENDINGS = [
+  ['ves', 'f'],
   ['s', ''],
   ['es', ''],
   ['ies', 'y'],
-  ['ves', 'f'],
 ];
 
 const spellings = once(
@@ -30,6 +30,8 @@ export function stemOf(word: string): string {
 /** The word lists are asked first, because pluralize alone makes "cooky" and "quich". */
 export function singularOf(word: string): string {
   if (!word.endsWith('s') || word.length <= 3) return word;
+  const lastPart = word.lastIndexOf('-') + 1;
+  if (lastPart > 0) return word.slice(0, lastPart) + singularOf(word.slice(lastPart));
   if (word.endsWith('ss') || word.endsWith("'s") || ownPlurals().has(word)) return word;
   for (const [plural, singular] of PLURAL_ENDINGS) {
     if (!word.endsWith(plural)) continue;

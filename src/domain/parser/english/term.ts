@@ -17,46 +17,45 @@ export type FoodGroup =
 /** What a word or phrase does in a meal's text. The lists in `words/` explain each role. */
 export type Role =
   // Parts of a name
-  | 'food'
-  | 'unknown'
-  | 'qualifier'
-  | 'variety'
-  | 'cuisine'
-  | 'link'
-  | 'form'
-  | 'brand'
-  | 'descriptor'
+  | 'food' // soup
+  | 'unknown' // a word in no list
+  | 'qualifier' // decaf, spicy
+  | 'variety' // red, smoked
+  | 'cuisine' // thai
+  | 'link' // glazed, con
+  | 'form' // powder, bowl
+  | 'brand' // starbucks
+  | 'descriptor' // grilled, tasty
   // Words around a name
-  | 'emoji'
-  | 'amount'
-  | 'determiner'
-  | 'ordinary'
-  | 'aside'
-  | 'eating'
-  | 'serving'
-  | 'self'
-  | 'person'
-  | 'venue'
-  | 'at'
-  | 'from'
-  | 'in'
+  | 'emoji' // 🍕
+  | 'amount' // 2, slice
+  | 'determiner' // the, my
+  | 'ordinary' // morning, walked
+  | 'aside' // um, really
+  | 'eating' // had, drank
+  | 'serving' // made, brought
+  | 'self' // I, we
+  | 'person' // mum, Sarah
+  | 'venue' // cafe
+  | 'at' // at, went to
+  | 'from' // from, near
+  | 'in' // in, on, for
   // Words between names
   | 'and'
   | 'or'
   | 'with'
-  | 'comma'
-  | 'bracket'
-  | 'stop'
+  | 'comma' // also bullets
+  | 'bracket' // also colons and dashes
+  | 'stop' // a full stop, but, then
   // Words for what was not eaten
-  | 'without'
-  | 'not'
-  | 'wish'
-  | 'habit'
-  | 'substitute'
-  | 'correction'
-  | 'removed'
-  | 'leftOut'
-  | 'free';
+  | 'without' // no, hold the
+  | 'not' // didn't, never
+  | 'wish' // craving
+  | 'habit' // usually
+  | 'correction' // no wait
+  | 'removed' // picked off
+  | 'leftOut' // threw it away
+  | 'free'; // as in "corn free"
 
 export interface Term {
   role: Role;
@@ -67,6 +66,7 @@ export interface Term {
   ending?: Ending;
   /** The food that a word is known to stand for with no other beside it: "a decaf". */
   alone?: string;
+  /** Typed in the plural, which marks the end of a name. */
   isPlural?: boolean;
   isCapitalised?: boolean;
 }

@@ -44,5 +44,11 @@ breakstone's, ore-ida, hunt's, prego, classico, bush's, chef boyardee, kikkoman,
 ken's, wish-bone, johnsonville, butterball, jennie-o, bumble bee, keebler, little debbie,
 entenmann's, hostess, snyder's, orville redenbacher's, maxwell house, international delight,
 swiss miss, dasani, aquafina, evian, poland spring, mott's, sun-maid, nature's path, cascadian farm,
-kodiak cakes
+kodiak cakes, maruchan, nissin, nongshim, bibigo, ball park, hebrew national, nathan's,
+foster farms, bob evans, bertolli, rao's, near east, zatarain's, idahoan, libby's, mccormick,
+crisco, blue bell, edy's, dreyer's, turkey hill, cabot, noosa, wallaby, so delicious, kite hill,
+violife, daiya, schar, udi's, stacy's, utz, herr's, cape cod, tyrrells, mccain, aunt bessie's,
+mr kipling, cathedral city, yeo valley, arla, robinsons, schweppes, canada dry, pure leaf, arizona,
+bolthouse, celestial seasonings, bigelow, lavazza, arnott's, chicken of the sea, peter pan,
+nature's bakery, simple truth
 `;

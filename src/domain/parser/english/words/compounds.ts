@@ -41,3 +41,9 @@ export const FLAVOURING_DRINKS = `
 rum, bourbon, whiskey, brandy, amaretto, baileys, kahlua, limoncello, sherry, guinness, champagne,
 tequila, matcha, green tea, earl grey, chai, mocha, eggnog
 `;
+
+/** Ordinary English words that are also common in the names of dishes, mostly in other tongues. */
+export const LOOKALIKES = `
+al, au, bear, con, dan, de, di, do, dog, du, ear, el, en, et, king, la, le, long, man, mon, nan,
+pan, pot, sam, sea, sin, song, sun, tie, tom, ya, yo
+`;

@@ -24,7 +24,7 @@ swedish, german, belgian, dutch, polish, russian, spanish, portuguese, american,
 brazilian, jamaican, asian, tuscan, sicilian, southwest = southwestern, california, tropical,
 sweet and sour, hot and sour, salt and vinegar, sour cream and onion, cookies and cream, cream of,
 three bean, four cheese, three cheese, meat lovers, deep dish, thin crust, cool ranch, new york,
-pan de, pan con, steel cut, honey roasted
+pan de, pan con, steel cut, honey roasted, beer battered
 `;
 
 /** A cuisine stays before a food, and alone it is the meal: "had Thai" gives thai food. */
@@ -82,7 +82,9 @@ canned in water, in brine, pan-roasted, pan-grilled, fire-roasted, wood-fired, f
 slow-roasted, twice-baked, sous vide, cold-pressed, air-popped, stone-ground, old-fashioned,
 quick-cook, pasture-raised, antibiotic-free, guilt-free, meal prep, mealprep, rotisserie, deli,
 extra lean, extra firm, extra sharp, part-skim, rasher, zero carb, protein-packed, triple zero,
-double zero, zero percent, zero fat, non-spicy
+double zero, zero percent, zero fat, non-spicy, unenriched, unbleached, ready-to-eat, heat and eat,
+thick-cut, thin-cut, center-cut, crinkle-cut, hand-cut, french cut, oven-ready, stove top,
+gas station
 `;
 
 /** What the eater thought of it. These go too. */
@@ -93,7 +95,10 @@ healthy, unhealthy, hearty, heavy, rich, juicy, moist, greasy, oily, fatty, salt
 savoury, tangy, zesty, smoky, bland, boring, soggy, stale, dodgy, gross, nasty, disgusting, awful,
 terrible, horrible, mediocre, sad, cheeky, naughty, sneaky, quick, simple, basic, fancy, cheap,
 expensive, posh, proper, real, authentic, gourmet, artisan, premium, deluxe, signature, famous,
-special, standard, typical, super, very, slightly, fairly, pretty, old, new
+special, standard, typical, super, very, slightly, fairly, pretty, old, new, appetising, edible,
+exceptional, flavourful, funky, gritty, icky, lackluster, limp, mealy, mouthwatering, phenomenal,
+piping hot, plump, rancid, robust, rubbery, satisfactory, skimpy, spongy, stellar, sublime, subpar,
+succulent, tepid, underdone, underwhelming, zingy, icy, mega, miniature, generic, paleo
 `;
 
 /** Words that tie the foods on both sides into one name: "honey glazed ham", "pan de yuca". */

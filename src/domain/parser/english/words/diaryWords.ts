@@ -11,7 +11,8 @@ may, june, july, august, september, october, november, december, jan, feb, mar, 
 sep, sept, oct, nov, dec, st, rd, th, spring, summer, autumn, fall, winter, christmas, xmas,
 thanksgiving, easter, halloween, ramadan, iftar, suhoor, diwali, eid, birthday, bday, anniversary,
 wedding, holiday, date night, on a date, first date, dinner date, lunch date, out of date, ish,
-desert
+desert, lent, passover, hanukkah, shabbat, chuseok, nye, valentine, bkfst, dins, smoko, daytime,
+nighttime, midmorning, midafternoon, weeknight, workday, fortnight
 `;
 
 export const BODY_AND_SYMPTOMS = `
@@ -22,9 +23,22 @@ stool, poo, poop, toilet, loo, bathroom, restroom, urgency, urgent, flare, sympt
 crohn's, colitis, celiac, coeliac, fodmap, sore, upset, hurt, dizzy, tired, sleepy, sluggish,
 exhausted, fatigue, stress, anxiety, hungover, hangover, hungry, hunger, hangry, peckish, starving,
 famished, thirsty, appetite, full, fever, flu, rash, itch, period, gurgle, rumble, digest,
-poisoning, medicine, ibuprofen, paracetamol, tylenol, advil, aspirin, imodium, omeprazole, antacid,
-antibiotic, insulin, glucose, diabetes, diabetic, weight, health, nutrient, nutritional, intake,
-mood, pregnant, allergic, intolerant, trigger
+poisoning, glucose, diabetes, diabetic, weight, health, nutrient, nutritional, intake, mood,
+pregnant, allergic, intolerant, trigger, bm, bms, bristol, abdomen, abdominal, colon, intestine,
+intestinal, rectal, pelvic, bladder, gallbladder, bile, mucus, spasm, twinge, pang, belch, hiccup,
+retch, barf, gerd, sibo, gastro, gastritis, diverticulitis, ulcer, hernia, hemorrhoid, haemorrhoid,
+fissure, tenesmus, stoma, bug, virus, covid, noro, fog, eczema, hive, acne, insomnia, pms, ovulate,
+sinus, phlegm, jitters, lethargic, bleed, pee, wee, butt, bum, gi, uc, gp, ct scan, scan
+`;
+
+export const MEDICINES = `
+medicine, meds, drug, painkiller, ibuprofen, paracetamol, acetaminophen, naproxen, codeine, tylenol,
+advil, aleve, nurofen, aspirin, antacid, tums, rennie, gaviscon, pepto, pepto bismol, pepcid,
+famotidine, omeprazole, lansoprazole, pantoprazole, prilosec, nexium, ppi, imodium, loperamide,
+buscopan, mebeverine, bentyl, dicyclomine, simethicone, beano, enzyme, digestive enzyme, lactase,
+lactaid pill, lactaid tablet, miralax, movicol, laxido, dulcolax, colace, lactulose, linzess, enema,
+zofran, mesalamine, prednisone, budesonide, humira, steroid, antibiotic, amoxicillin, rifaximin,
+antihistamine, benadryl, zyrtec, insulin, metformin, ozempic
 `;
 
 export const CHAT = `

@@ -139,7 +139,20 @@ export const ENDINGS: (Ending & { words: string })[] = [
     mostFoods: 4,
   },
   { words: 'rice, milk', after: [], aloneAfter: ['flavour', 'nut'], mostFoods: 3 },
-  { words: 'sausage, steak, hot dog', after: [], aloneAfter: ['protein', 'flavour'], mostFoods: 2 },
+  {
+    words: `sausage, steak, hot dog, frankfurter, bratwurst, kielbasa, bologna, pastrami, cold cut,
+      pate, tongue, gizzard`,
+    after: [],
+    aloneAfter: ['protein', 'flavour'],
+    mostFoods: 2,
+  },
+  {
+    words: `nectar, cordial, punch, slushie, fanta, snapple, kool-aid, gatorade, powerade, la croix,
+      white claw, schnapps, liqueur, daiquiri, gelatin, cheerios, special k, mini-wheats`,
+    after: [],
+    aloneAfter: ['fruit', 'flavour'],
+    mostFoods: 3,
+  },
   { words: 'cheese', after: ['cheese'], aloneAfter: [], mostFoods: 3 },
   {
     words: 'beer, wine, lager, ale, energy drink',

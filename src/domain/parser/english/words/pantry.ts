@@ -14,7 +14,7 @@ ragi, jowar, bajra, besan, rava, maize, breadcrumb, panko, granola, muesli, cere
 tomato rice, mushroom rice, egg rice, dirty rice, yellow rice, spanish rice, mexican rice, red rice,
 arborio rice, kamut, einkorn, kasha, farina, fonio, masa, atta, arrowroot, wheat berry,
 almond flour, rice flour, oat flour, corn flour, wheat flour, rice paper, almond meal,
-flaxseed meal = flax meal
+flaxseed meal = flax meal, wheat bran, rice bran, corn grits, cheese grits, hominy grits
 `;
 
 export const PASTA_AND_NOODLES = `
@@ -22,7 +22,7 @@ pasta, spaghetti, penne = penne pasta, fusilli, rigatoni, macaroni, elbow macaro
 fettuccine, tagliatelle, pappardelle, farfalle, bow tie pasta, angel hair pasta = angel hair,
 rotini, ziti, orzo, orecchiette, bucatini, cavatappi, vermicelli, gnocchi, spaetzle, noodle,
 egg noodle, rice noodle, glass noodle, instant noodle, cup noodle, pot noodle, udon = udon noodle,
-soba = soba noodle, somen, shirataki, zoodle
+soba = soba noodle, somen, shirataki, zoodle = zucchini noodle
 `;
 
 export const BREADS = `
@@ -34,9 +34,10 @@ bread roll, dinner roll, kaiser roll, bun, bap, english muffin, crumpet, croissa
 pita = pita bread, naan = naan bread, roti, chapati, phulka, paratha, puri, bhatura, kulcha, thepla,
 papad, poppadom = papadum, flatbread, lavash, injera, tortilla, corn tortilla, flour tortilla,
 arepa, matzo, breadstick, crouton, crostini, crispbread, rusk, loaf, texas toast, melba toast,
-yorkshire pudding, stuffing, mantou, pandesal, simit, bannock, pav, hamburger bun, burger bun,
+yorkshire pudding, stuffing, mantou, pandesal, simit, bannock, pav, burger bun = hamburger bun,
 hot dog bun, sandwich bread, sandwich thins, sub roll, taco shell, pizza crust, pizza dough,
-butter naan, bolillo, lefse, farl, barm, bloomer
+butter naan, bolillo, lefse, farl, barm, bloomer, khobz, melon pan, fry bread, tiger bread,
+tea bread
 `;
 
 export const HERBS_AND_SPICES = `
@@ -58,14 +59,15 @@ everything bagel seasoning = everything but the bagel seasoning, taco seasoning
 export const CONDIMENTS = `
 ketchup = tomato ketchup, mustard, dijon mustard = dijon, honey mustard, mayonnaise = mayo, aioli,
 relish, piccalilli, chutney, salsa, salsa verde, pico de gallo = pico, guacamole = guac, hummus,
-tahini, tzatziki, raita, baba ganoush, tapenade, pesto, chimichurri, harissa, sriracha, tabasco,
-sambal, gochujang, doenjang, ssamjang, miso, wasabi, horseradish, caper, hot sauce,
-soy sauce = soya sauce, tamari, ponzu, fish sauce, oyster sauce, hoisin, teriyaki, sweet chili,
-chili oil, chili crisp, bbq, bbq sauce, brown sauce, hp sauce, worcestershire sauce,
-tartar sauce = tartare sauce, tomato sauce, pasta sauce, cocktail sauce, dipping sauce, marinara,
-passata, alfredo, ragu, arrabbiata, bechamel, hollandaise, bearnaise, mole, peri peri = piri piri,
-gravy, jus, broth, bone broth, stock, bouillon, dashi, ranch, ranch dressing, caesar,
-caesar dressing, salad dressing, salad cream, thousand island, vinaigrette, balsamic,
+tahini, tzatziki = tzatziki sauce, raita, baba ganoush, tapenade, pesto = pesto sauce, chimichurri,
+harissa, sriracha = sriracha sauce, tabasco = tabasco sauce, sambal, gochujang, doenjang, ssamjang,
+miso, wasabi, horseradish, caper, hot sauce, soy sauce, tamari, ponzu, fish sauce, oyster sauce,
+hoisin = hoisin sauce, teriyaki, sweet chili, chili oil, chili crisp, bbq, bbq sauce, brown sauce,
+hp sauce, worcestershire sauce, tartar sauce = tartare sauce, tomato sauce, pasta sauce,
+cocktail sauce, dipping sauce, marinara = marinara sauce, passata, alfredo, ragu, arrabbiata,
+bechamel, hollandaise = hollandaise sauce, bearnaise, mole, peri peri = piri piri, gravy, jus,
+broth, bone broth, stock, bouillon, dashi, ranch = ranch dressing, caesar, caesar dressing,
+salad dressing, salad cream, thousand island = thousand island dressing, vinaigrette, balsamic,
 balsamic vinegar, vinegar, apple cider vinegar = acv, red wine vinegar, mirin, wine sauce,
 red wine sauce, white wine sauce, vodka sauce, oil, olive oil = evoo, coconut oil, sesame oil,
 canola oil, vegetable oil, cooking oil, cooking spray, coconut aminos, marmite, vegemite, bovril,
@@ -76,7 +78,8 @@ chicken broth, beef broth, vegetable broth, chicken stock, beef stock, vegetable
 rice vinegar, avocado oil, truffle oil, rapeseed oil, grapeseed oil, palm oil, mct oil, mango salsa,
 mango pickle, tomato paste, bean dip, spinach dip, onion dip, remoulade, romesco, gremolata, toum,
 zhug, muhammara, nuoc cham, shoyu, kecap manis, doubanjiang, a1 sauce, branston pickle, shortening,
-tallow, suet, duck fat, bacon fat = bacon grease
+tallow, suet, duck fat, bacon fat = bacon grease, pickle relish, pineapple salsa, peach salsa,
+special sauce, fry sauce
 `;
 
 export const SWEETENERS = `
@@ -91,8 +94,9 @@ palm sugar, allulose, truvia, sweet and low, coffee bean, espresso bean
 
 export const SUPPLEMENTS = `
 protein powder = scoop protein = scoop of protein = scoop protein powder = scoop of protein powder,
-whey, whey protein, pea protein, casein, collagen = collagen peptide, creatine, psyllium,
-psyllium husk, metamucil, inulin, spirulina, wheatgrass, fish oil, omega 3, vitamin, multivitamin,
-vitamin c, vitamin d = vitamin d3, vitamin b12, magnesium, zinc, electrolyte, supplement, bcaa,
-maca, ashwagandha, greens powder, fiber supplement, cod liver oil
+whey, whey protein, pea protein, casein, collagen = collagen peptide, creatine,
+psyllium = psyllium husk, metamucil, inulin, spirulina, wheatgrass, fish oil, omega 3, vitamin,
+multivitamin, vitamin c, vitamin d = vitamin d3, vitamin b12, magnesium, zinc, electrolyte,
+supplement, bcaa, maca, ashwagandha, greens powder, fiber supplement, cod liver oil, vitamin b,
+vitamin b6, vitamin e, vitamin k, soy protein, emergen-c, benefiber, fybogel
 `;

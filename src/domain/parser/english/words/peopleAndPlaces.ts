@@ -7,29 +7,41 @@ toddler, wife, husband, hubby, spouse, partner, boyfriend, girlfriend, my gf, fi
 in-law, family, relative, friend, bestie, buddy, pal, mate, roommate, roomie, flatmate, housemate,
 neighbor, neighbour, colleague, coworker, co-worker, boss, manager, client, customer, team,
 classmate, teacher, student, guest, host, doctor, dentist, nurse, dietitian, waiter, waitress, chef,
-barista, guy, girl, boy, lad, man, men, woman, women, lady, folk, dog, cat
+barista, guy, girl, boy, lad, man, men, woman, women, lady, folk, dog, cat, nonna, abuela, oma, opa,
+grandson, granddaughter, grandkid, stepdad, stepmom, mil, fam, kiddo, teen, twin, nanny, crew, gang,
+landlord, nutritionist, therapist, doc, trainer, coach, the others, bartender, butcher, cashier,
+companion, employee, employer, gal, grandchild, grandchildren, intern, professor, supervisor,
+teammate, teenager
 `;
 
 /** Common first names, which dictation and hurried typing leave without a capital. */
 export const FIRST_NAMES = `
-aaron, abby, adam, ahmed, aisha, alan, alex, ali, alice, alison, amanda, amber, amelia, amit, ana,
-andrew, andy, angela, anita, anna, anne, anthony, arjun, ashley, ava, barbara, becky, ben, beth,
-bill, bob, brad, brandon, brenda, brian, carl, carlos, carol, caroline, catherine, charles, charlie,
-charlotte, chloe, chris, christine, cindy, claire, colin, connor, craig, dan, daniel, danny, dave,
-david, dean, debbie, diana, diane, donna, dylan, ed, elena, elizabeth, ella, ellie, emily, emma,
-eric, erin, ethan, eva, fatima, fiona, fred, gary, gemma, george, grace, greg, hannah, harry,
-heather, helen, henry, holly, ian, isaac, isabel, jack, jacob, jake, james, jamie, jane, janet,
-jason, jeff, jen, jennifer, jenny, jeremy, jess, jessica, jill, jim, jimmy, jo, joan, joanna, joe,
-john, jon, jonathan, jordan, jose, joseph, josh, juan, judy, julia, julie, justine, karen, kate,
-kathy, katie, keith, kelly, ken, kevin, kim, kyle, laura, lauren, leah, lee, leo, lewis, liam, lily,
-linda, lisa, liz, louise, lucas, lucy, luke, marco, marcus, margaret, maria, marie, mark, martin,
-mary, matt, matthew, max, maya, megan, melissa, mia, michael, michelle, mike, minji, mohammed,
-molly, monica, nancy, natalie, nathan, neil, nick, nicole, nina, noah, oliver, olivia, omar, owen,
-pam, patrick, paul, paula, pedro, pete, peter, phil, priya, rachel, rahul, raj, ray, rebecca,
-richard, rick, rob, robert, ron, ross, ruth, ryan, sally, sam, samantha, sandra, sara, sarah, scott,
-sean, sharon, simon, sofia, sophia, sophie, stephanie, stephen, steve, steven, sue, susan, ted,
-tess, thomas, tim, tina, toby, todd, tom, tony, tracy, tyler, vanessa, vicky, victor, wei, william,
-yuki, zach, zoe
+aaron, abby, abigail, adam, adrian, ahmed, aidan, aisha, alan, alex, ali, alice, alison, amanda,
+amber, amelia, amir, amit, amy, ana, andrew, andy, angela, anita, ann, anna, anne, anthony, arjun,
+ashley, ava, barbara, barry, becky, bella, ben, beth, betty, bill, bob, brad, brandon, brenda,
+brian, bruce, caitlin, callum, cameron, carl, carla, carlos, carmen, carol, caroline, catherine,
+cathy, chad, charles, charlie, charlotte, chen, chloe, chris, christine, cindy, claire, clara,
+colin, connor, craig, dan, dana, daniel, danny, darren, dave, david, dean, deb, debbie, deepak,
+derek, diana, diane, diego, dom, donna, doug, dylan, ed, eddie, eleanor, elena, elizabeth, ella,
+ellen, ellie, emily, emma, eric, erin, ethan, eva, evan, fatima, fiona, frances, fred, freya, gabe,
+gail, gary, gavin, gemma, george, gina, gordon, grace, graham, greg, hannah, harry, hassan, heather,
+helen, henry, holly, hugo, ian, imran, irene, isaac, isabel, ivan, jack, jackie, jacob, jake, james,
+jamie, jane, janet, jason, javier, jeff, jen, jenna, jennifer, jenny, jeremy, jerry, jess, jesse,
+jessica, jill, jim, jimmy, jo, joan, joanna, joe, joel, john, jon, jonathan, jordan, jose, joseph,
+josh, joyce, juan, judy, julia, julie, justine, karen, kat, kate, kathy, katie, kayla, keith, kelly,
+ken, kevin, kieran, kim, kristen, kyle, larry, laura, lauren, leah, lee, leila, lena, leo, lewis,
+liam, lily, linda, lindsay, lisa, liz, logan, lori, louise, lucas, lucy, luis, luke, lynn, maddie,
+maggie, mandy, marco, marcus, margaret, maria, marie, mark, marta, martin, mary, mason, matt,
+matthew, max, maya, meg, megan, mei, mel, melissa, mia, michael, michelle, miguel, mike, minji,
+mohammed, molly, monica, morgan, nadia, nancy, naomi, natalie, nate, nathan, neil, niamh, nick,
+nicole, nina, noah, nora, olga, oliver, olivia, ollie, omar, oscar, owen, pablo, pam, patrick, paul,
+paula, pedro, pete, peter, phil, phoebe, pooja, priya, priyanka, rachel, rahul, raj, ravi, ray,
+rebecca, richard, rick, rita, rob, robert, robin, roger, rohan, ron, rosa, rosie, ross, roy, ruth,
+ryan, sally, sam, samantha, sandra, sanjay, sara, sarah, scott, sean, shane, shannon, sharon,
+sheila, simon, siobhan, sofia, sophia, sophie, stacey, steph, stephanie, stephen, steve, steven,
+stuart, sue, susan, tara, taylor, ted, terry, tess, theo, thomas, tim, tina, toby, todd, tom, tony,
+tracy, travis, trevor, tyler, vanessa, vicky, victor, wayne, wei, william, yasmin, yuki, yusuf,
+zach, zoe
 `;
 
 /** A food just before one of these names a place, a thing or an occasion: "the pizza place". */
@@ -39,6 +51,13 @@ truck, van, cart, market, house, factory, parlor, parlour, counter, aisle, buffe
 cafeteria, festival, machine, maker, cooker, grinder, allergy, intolerance, sushi bar, wine bar,
 juice bar, coffee bar, cocktail bar, tapas bar, noodle bar, hotel bar, sports bar, coffee table,
 food court, spot, break, intolerant, sensitivity, sweats, coma, cookbook
+`;
+
+export const CITIES_AND_COUNTRIES = `
+america, usa, uk, canada, mexico, europe, england, scotland, ireland, france, germany, italy, spain,
+greece, india, china, japan, korea, thailand, vietnam, australia, florida, texas, hawaii, london,
+paris, rome, berlin, dublin, seoul, tokyo, sydney, toronto, nyc, brooklyn, boston, chicago, seattle,
+vegas
 `;
 
 /** Places that are a food in any other position. */

@@ -8,10 +8,18 @@ dal = dhal = daal = dahl, chapati = chapatti = chappati = chapathi, biryani = bi
 kimchi = kimchee, gimbap = kimbap, filo = phyllo, flavored = flavoured, flavor = flavour,
 fiber = fibre, idli = idly, lychee = litchi, pierogi = perogi = pierogy,
 fettuccine = fettucine = fettuccini, tabbouleh = tabouli = tabouleh, bulgur = bulghur = bulgar,
-shawarma = shwarma = schwarma, matzo = matzah = matzoh, avocado = avo, chicken = chkn = chix,
-parmesan = parm, mozzarella = mozz, pilaf = pilaff, choy = choi,
-tteokbokki = ddeokbokki = topokki = dukbokki, sambar = sambhar, puri = poori, sabzi = sabji = subzi
+shawarma = shwarma = schwarma, matzo = matzah = matzoh, avocado = avo,
+chicken = chx = chk = chkn = chix, parmesan = parm, mozzarella = mozz, pilaf = pilaff, choy = choi,
+tteokbokki = ddeokbokki = topokki = dukbokki, sambar = sambhar, puri = poori, sabzi = sabji = subzi,
+soy = soya, poppadom = poppadum = popadom
 `;
+
+/** With no other word in the name, these plurals are another food than their singular. */
+export const FOODS_IN_THE_PLURAL = new Map([
+  ['pepper', 'bell pepper'],
+  ['chili', 'chili pepper'],
+  ['mint', 'breath mint'],
+]);
 
 /** Plurals that are another word than their singular: greens are not green. */
 export const PLURALS_WITH_OWN_MEANING = `

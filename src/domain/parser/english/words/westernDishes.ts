@@ -1,5 +1,6 @@
 export const SANDWICHES = `
-sandwich, club sandwich, breakfast sandwich, open sandwich, grilled cheese, grilled cheese sandwich,
+sandwich, club sandwich, breakfast sandwich, open sandwich,
+grilled cheese = grilled cheese sandwich = grill cheese,
 peanut butter and jelly sandwich = pb and j = pbj = pb and j sandwich = pbj sandwich = pb and jelly sandwich,
 blt = blt sandwich, reuben, monte cristo, croque monsieur, croque madame, french dip, sloppy joe,
 po' boy, cheesesteak, philly cheesesteak = philly cheese steak, tuna melt, patty melt, turkey club,
@@ -7,7 +8,8 @@ chicken club, lobster roll, sausage roll, sub, hoagie, panini, toastie, butty, c
 breakfast wrap, burger, hamburger, cheeseburger, veggie burger, smash burger, impossible burger,
 beyond burger, slider, hot dog, corn dog, chili dog, big mac, whopper, quarter pounder, mcchicken,
 mcdouble, mcnugget, chicken mcnugget, mcmuffin, egg mcmuffin, sausage mcmuffin, mcgriddle,
-filet-o-fish, happy meal, baconator, crunchwrap, crunchwrap supreme, zinger
+filet-o-fish, happy meal, baconator, crunchwrap, crunchwrap supreme, zinger,
+bacon egg and cheese sandwich = bec, double-double
 `;
 
 export const SOUPS_AND_SALADS = `
@@ -20,7 +22,8 @@ nicoise salad = salade nicoise, wedge salad, potato salad, pasta salad, egg sala
 chicken salad, fruit salad, taco salad, three bean salad, coleslaw, slaw, panzanella, buddha bowl,
 grain bowl, power bowl, breakfast bowl, acai bowl, smoothie bowl, rice bowl, protein bowl,
 caprese salad = caprese, tortilla soup, veggie bowl, macaroni salad = mac salad, sprout salad,
-bean salad
+bean salad, harvest bowl, nourish bowl, split pea with ham soup, bean with bacon soup,
+chicken with rice soup, she-crab soup, cup-a-soup = cuppa soup
 `;
 
 export const AMERICAN = `
@@ -36,7 +39,8 @@ eggs benedict, eggs florentine, eggs royale, egg bite, avocado toast, stuffed pe
 blintz, stir fry, cheese board, cheese plate, tv dinner, fritter, chicken a la king, egg in a hole,
 hoppin' john, frito pie, tuna noodle casserole, green bean casserole, lobster tail, crab boil,
 seafood boil, shrimp boil, crawfish boil, clam bake, blooming onion, seven layer dip, potato skin,
-spaghettios
+spaghettios, zucchini fries, halloumi fries, chicken fries, potato fries, hot brown, garbage plate,
+egg cup, lettuce cup, city chicken, marry me chicken, hot dish, cowboy caviar
 `;
 
 export const BRITISH = `

@@ -50,7 +50,7 @@ rajma, chole, chana masala, saag, saag aloo, saag paneer, palak paneer, matar pa
 paneer butter masala, aloo gobi, baingan bharta, malai kofta, bhurji, kadhi, sabzi, poriyal, avial,
 sambar, rasam, idli, dosa, masala dosa, uttapam, appam, puttu, vada, vada pav, upma, poha, pongal,
 dalia, dhokla, chilla, samosa, pakora, bhaji, pav bhaji, kachori, chaat, pani puri, bhel puri,
-aloo tikki, momo, thali, kottu, maggi
+aloo tikki, momo, thali, kottu, maggi, paneer tikka = tikka paneer, moong dal, chicken 65
 `;
 
 export const MIDDLE_EASTERN_AND_AFRICAN = `
