@@ -1,4 +1,4 @@
-import { endOfClause, endOfLeftOut, endOfUneatenClause, skipSmallWords } from './reach';
+import { endOfClause, endOfLeftOut, endOfUneatenClause } from './reach';
 import { foodsTakenBack, looksBack } from './takenBack';
 import { isFood, type Role, type Term } from './term';
 

@@ -2,8 +2,8 @@ export const COFFEES = `
 coffee, black coffee, white coffee, decaf coffee, iced coffee = ice coffee, filter coffee,
 drip coffee, turkish coffee, bulletproof coffee, cold brew = cold brew coffee, nitro cold brew,
 pour over, espresso, ristretto, lungo, doppio, americano = caffe americano, long black,
-latte = caffe latte = cafe latte, oat milk latte = oat latte = oatmilk latte,
-soy milk latte = soy latte, chai latte, matcha latte, pumpkin spice latte = psl, flat white,
+latte = caffe latte = cafe latte, oat latte = oat milk latte = oatmilk latte,
+soy latte = soy milk latte, chai latte, matcha latte, pumpkin spice latte = psl, flat white,
 cappuccino, cortado, macchiato, mocha, frappe, frappuccino = frap, affogato, café au lait,
 café con leche, nescafe, nespresso, hazelnut coffee, milk coffee, kopi, oat flat white,
 oat cappuccino, red eye, short black
