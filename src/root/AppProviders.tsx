@@ -4,6 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { AmbientProvider } from '@/shared/providers/AmbientProvider';
 import { ServicesContext } from '@/shared/providers/ServicesContext';
 import { createOverlays, OverlaysContext } from '@/shared/store/overlays';
+import { usePalette } from '@/shared/theme/themed';
 import { Chores } from './chores/Chores';
 import { DiaryGate } from './DiaryGate';
 import type { Launch } from './launch';
@@ -13,6 +14,7 @@ interface AppProvidersProps extends PropsWithChildren {
 }
 
 export function AppProviders({ launch, children }: AppProvidersProps): ReactElement {
+  const palette = usePalette();
   const [overlays] = useState(createOverlays);
 
   return (
@@ -20,7 +22,7 @@ export function AppProviders({ launch, children }: AppProvidersProps): ReactElem
       <DiaryGate launch={launch}>
         <AmbientProvider>
           <OverlaysContext value={overlays}>
-            <GestureHandlerRootView>
+            <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.page }}>
               <KeyboardProvider>{children}</KeyboardProvider>
             </GestureHandlerRootView>
             <Chores />

@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { NoticeBanner } from '@/shared/components/page/NoticeBanner';
@@ -7,14 +7,17 @@ import { usePalette } from '@/shared/theme/themed';
 
 export default function PageStack(): ReactElement {
   const palette = usePalette();
+  // The router paints this behind pages while they slide.
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
+
   return (
-    <>
+    <ThemeProvider value={theme}>
       <StatusBar style="auto" />
       <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}
+        screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <SheetHost>{children}</SheetHost>}
       />
       <NoticeBanner />
-    </>
+    </ThemeProvider>
   );
 }

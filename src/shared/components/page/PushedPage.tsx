@@ -51,7 +51,7 @@ export function PushedPage({
       {/* The keyboard covers the home bar, so the room kept for that is given back. */}
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
+        keyboardVerticalOffset={footer ? -insets.bottom : 0}
         style={styles.fill}
       >
         <View style={styles.fill}>{children}</View>

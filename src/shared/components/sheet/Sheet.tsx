@@ -2,12 +2,13 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useFieldReveal } from '../../hooks/useFieldReveal';
+import { useKeyboardPutAway } from '../../hooks/useKeyboardPutAway';
 import { themedStyles } from '../../theme/themed';
 import { GUTTER, space } from '../../theme/tokens';
 import { ActionFooter } from '../page/ActionFooter';
@@ -27,7 +28,7 @@ interface SheetProps extends SheetParts, PropsWithChildren {
  * @gorhom/portal's `<Portal>`, with any typed text as that component's own state: a portal passes
  * props on one render late, which breaks Hangul input.
  */
-export function Sheet({ hasChanges, footer, children, ...parts }: SheetProps): ReactElement {
+export function Sheet({ hasChanges, footer, children, ...parts }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const scroll = useRef<BottomSheetScrollViewMethods>(null);
@@ -35,6 +36,8 @@ export function Sheet({ hasChanges, footer, children, ...parts }: SheetProps): R
   useFieldReveal(scroll, content);
   useBackButton(parts.onClose);
   useCoverPage();
+  // The library notices only a keyboard that rises after the sheet has opened.
+  const isKeyboardAway = useKeyboardPutAway();
 
   // The footer floats over the content, which leaves that much room at its end.
   const [footerHeight, setFooterHeight] = useState(0);
@@ -44,6 +47,7 @@ export function Sheet({ hasChanges, footer, children, ...parts }: SheetProps): R
     </View>
   );
 
+  if (!isKeyboardAway) return null;
   return (
     <Animated.View
       role="dialog"
