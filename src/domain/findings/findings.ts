@@ -1,6 +1,6 @@
 import { bandOf, type Band } from '../bristol';
 import { groupedBy } from '../collections';
-import { isAwaitingFollower, type MealWithFollower } from '../follower';
+import { isAwaitingFollower, isInFollowWindow, type MealWithFollower } from '../follower';
 import type { Food } from '../food';
 import type { Moment } from '../moment';
 import { isWorthTellingADoctor, type Movement } from '../movement';
@@ -73,7 +73,7 @@ export function findingsOf(diary: RecentDiary, now: Moment): Findings {
     daysWithNone: { count: daysWithNone.length, longestRun: longestRunOf(daysWithNone) },
     symptoms: commonestFirst(movements.flatMap(({ symptoms }) => symptoms)).map(({ name }) => name),
     before: bands.flatMap(({ name }) => (name === 'normal' ? [] : beforeBand(name, leadUps))),
-    calmFoods: calmFoodsOf(meals, leadUps, now.at),
+    calmFoods: calmFoodsOf(leadUps, doubtfulMealsOf(meals, movements, now.at)),
     forADoctor: movements.filter(isWorthTellingADoctor),
     hasDrinks: meals.some(
       ({ isDrink, foods }) => isDrink || foods.some(({ name }) => isDrinkFood(name)),
@@ -88,19 +88,31 @@ function commonestFirst<Name extends string>(names: readonly Name[]): NamedCount
     .sort((a, b) => b.count - a.count);
 }
 
-/** Two days without a movement are no good sign, so a food that came before those is left out. */
-function calmFoodsOf(
+/**
+ * Meals that clear no food: two days passed without a movement, or a loose or hard one came after
+ * their follower with nothing eaten in between.
+ */
+function doubtfulMealsOf(
   meals: readonly MealWithFollower[],
-  leadUps: readonly LeadUp[],
+  movements: readonly Movement[],
   now: Instant,
-): NamedCount[] {
-  const unfollowed = meals
-    .filter(({ follower, eatenAt }) => !follower && !isAwaitingFollower(eatenAt, now))
-    .flatMap(({ foods }) => foods.map(({ name }) => name));
+): MealWithFollower[] {
+  const bad = movements.filter(({ bristol }) => bandOf(bristol) !== 'normal');
+  return meals.filter(({ follower, eatenAt }) => {
+    if (!follower) return !isAwaitingFollower(eatenAt, now);
+    const nextMealAt = meals.find((meal) => meal.eatenAt >= follower.at)?.eatenAt ?? Infinity;
+    return bad.some(({ at }) => isInFollowWindow(eatenAt, at) && at <= nextMealAt);
+  });
+}
 
+function calmFoodsOf(
+  leadUps: readonly LeadUp[],
+  doubtful: readonly MealWithFollower[],
+): NamedCount[] {
+  const inDoubt = doubtful.flatMap(({ foods }) => foods.map(({ name }) => name));
   return leadUpsByFood(leadUps)
     .filter(({ own }) => own.length >= REPEAT_MINIMUM && own.every(({ band }) => band === 'normal'))
-    .filter(({ name }) => !unfollowed.includes(name))
+    .filter(({ name }) => !inDoubt.includes(name))
     .map(({ name, own }) => ({ name, count: own.length }))
     .sort((a, b) => b.count - a.count);
 }

@@ -2,14 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Standout } from '@/domain/findings/beforeBand';
 import type { Findings } from '@/domain/findings/findings';
 import type { TimeWords } from '../timeWords';
-import {
-  bandPhrase,
-  countsPhrase,
-  delayPhrase,
-  foodsPhrase,
-  sentences,
-  sharePhrase,
-} from './phrases';
+import { bandPhrase, countsPhrase, delayPhrase, foodsPhrase, sentences } from './phrases';
 
 const CALM_FOODS_NAMED = 4;
 
@@ -48,12 +41,15 @@ export function notBeforeParagraph(t: TFunction, { calmFoods, bands }: Findings)
 }
 
 function aboutStandout(t: TFunction, band: string, standout: Standout): string {
+  const { after } = standout;
+  const every = after.total === 2 ? 'both' : 'all';
   const { count, total } = standout.otherwise;
   return sentences(
-    t('reading.findings.before.standout', {
+    t(`reading.findings.before.standout.${after.count < after.total ? 'some' : every}`, {
       band,
       foods: foodsPhrase(t, standout.foods),
-      share: sharePhrase(t, standout.after),
+      number: after.count,
+      total: after.total,
       delay: delayPhrase(t, standout.delays),
     }),
     total === 1

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { Findings } from '@/domain/findings/findings';
+import { LEAD_UP_MINIMUM, type Findings } from '@/domain/findings/findings';
 import { isSymptomKey, type SymptomKey } from '@/domain/movement';
 import { symptomName } from '../stoolWords';
 import type { TimeWords } from '../timeWords';
@@ -20,6 +20,7 @@ export function overviewParagraph(t: TFunction, words: TimeWords, findings: Find
     findings.movementCount > 0 && aboutBands(t, findings),
     findings.daysWithNone.count > 0 && aboutDaysWithNone(t, findings),
     findings.symptoms.length > 0 && aboutSymptoms(t, findings),
+    findings.leadUpCount >= LEAD_UP_MINIMUM && t('reading.findings.matching'),
   );
 }
 

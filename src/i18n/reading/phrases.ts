@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Band } from '@/domain/bristol';
 import { groupedBy } from '@/domain/collections';
-import type { BandShare } from '@/domain/findings/beforeBand';
 import type { NamedCount } from '@/domain/findings/findings';
 import { HOUR } from '@/domain/time';
 
@@ -33,25 +32,17 @@ export function foodsPhrase(t: TFunction, names: readonly string[]): string {
   });
 }
 
-/** "rice (4 times), egg and tea (twice each)". Every count is 2 or more. */
+/** "rice (4 movements), egg and tea (2 movements each)". Every count is 2 or more. */
 export function countsPhrase(t: TFunction, counts: readonly NamedCount[]): string {
   const parts = [...groupedBy(counts, ({ count }) => count)].flatMap(([number, alike]) => {
     const names = alike.map(({ name }) => name);
     const last = t(`reading.findings.${names.length === 1 ? 'counted' : 'countedEach'}`, {
       food: names.at(-1),
-      times: number === 2 ? t('reading.findings.twice') : t('reading.findings.times', { number }),
+      number,
     });
     return [...names.slice(0, -1), last];
   });
   return listPhrase(t, parts);
-}
-
-/** "both times", or "3 times out of 4" */
-export function sharePhrase(t: TFunction, { count, total }: BandShare): string {
-  if (count < total) return t('reading.findings.share.some', { number: count, total });
-  return total === 2
-    ? t('reading.findings.share.both')
-    : t('reading.findings.share.all', { total });
 }
 
 /** "about 3 hours later". Delays that differ are given as a range, never as an average. */

@@ -56,7 +56,7 @@ export function sixMonthReading(
 function foodSections(t: TFunction, words: TimeWords, findings: Findings): ReadingSection[] {
   if (findings.leadUpCount < LEAD_UP_MINIMUM) {
     const why = sentences(
-      t('reading.findings.tooLittle.matching'),
+      t('reading.findings.matching'),
       t('reading.findings.tooLittle.followed', { count: findings.leadUpCount }),
       t('reading.findings.tooLittle.needed', { minimum: LEAD_UP_MINIMUM }),
     );

@@ -5,7 +5,7 @@ import { control, openApp, restartApp, tap, wait } from '@test/screens';
 import { readKeptReadings } from '@/diary/readings/keptReadings';
 import { changeSettings } from '@/diary/settings';
 
-const ON_PHONE = /you logged 1 meal and 1 movement/;
+const ON_PHONE = /This covers 1 meal and 1 movement/;
 const FROM_SERVER = 'A reading from the server.';
 
 async function openReading({ isOn = true, hasServer = true } = {}) {

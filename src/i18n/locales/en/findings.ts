@@ -1,17 +1,14 @@
-/** The sentences of the reading that is worked out on the phone. */
+/**
+ * The sentences of the reading that is worked out on the phone. Its counts are of movements, so
+ * none says "times": a food eaten three times may have come before only two.
+ */
 export const findings = {
   band: { hard: 'hard', normal: 'normal', loose: 'loose' },
   list: '{{rest}} and {{last}}',
   moreFoods: '{{named}} and {{number}} other foods',
-  counted: '{{food}} ({{times}})',
-  countedEach: '{{food}} ({{times}} each)',
-  twice: 'twice',
-  times: '{{number}} times',
-  share: {
-    both: 'both times',
-    all: 'all {{total}} times',
-    some: '{{number}} times out of {{total}}',
-  },
+  counted: '{{food}} ({{number}} movements)',
+  countedEach: '{{food}} ({{number}} movements each)',
+  matching: 'Each meal is matched with the first movement in the next 48 hours.',
   delay: {
     within_one: 'within an hour',
     within_other: 'within {{count}} hours',
@@ -20,8 +17,8 @@ export const findings = {
     between: '{{least}} to {{most}} hours later',
   },
   overview: {
-    onDay: 'On {{first}} you logged {{meals}} and {{movements}}.',
-    overDays: 'From {{first}} to {{last}} you logged {{meals}} and {{movements}}.',
+    onDay: 'This covers {{meals}} and {{movements}} on {{first}}.',
+    overDays: 'This covers {{meals}} and {{movements}}, from {{first}} to {{last}}.',
     meals_zero: 'no meals',
     meals_one: '1 meal',
     meals_other: '{{count}} meals',
@@ -45,7 +42,6 @@ export const findings = {
   },
   tooLittle: {
     heading: 'Too little to go on',
-    matching: 'Each meal is matched with the first movement in the next 48 hours.',
     followed_zero: 'There is no such movement here.',
     followed_one: 'There is only one such movement here.',
     followed_other: 'There are only {{count}} such movements here.',
@@ -53,32 +49,36 @@ export const findings = {
   },
   before: {
     noBadMovement: 'No movement was loose or hard, so there is nothing to trace back.',
-    standout: 'After {{foods}}, the next movement was {{band}} {{share}}, {{delay}}.',
-    otherwise_zero: 'Of the {{total}} movements after other meals, none was {{band}}.',
-    otherwise_one: 'Of the {{total}} movements after other meals, 1 was {{band}}.',
-    otherwise_other: 'Of the {{total}} movements after other meals, {{count}} were {{band}}.',
-    onlyOther: 'The one movement after other meals was not {{band}}.',
+    standout: {
+      both: 'Both movements that followed {{foods}} were {{band}}, {{delay}}.',
+      all: 'All {{total}} movements that followed {{foods}} were {{band}}, {{delay}}.',
+      some: 'Of the {{total}} movements that followed {{foods}}, {{number}} were {{band}}, {{delay}}.',
+    },
+    otherwise_zero: 'Of the {{total}} that followed other meals, none was {{band}}.',
+    otherwise_one: 'Of the {{total}} that followed other meals, 1 was {{band}}.',
+    otherwise_other: 'Of the {{total}} that followed other meals, {{count}} were {{band}}.',
+    onlyOther: 'The one that followed other meals was not {{band}}.',
     together: 'These foods came before the same movements, so they can’t be told apart yet.',
     once: 'Before the {{band}} movement on {{day}}, you had {{foods}}. Once is not a pattern.',
     onceOfSeveral:
       'Only one {{band}} movement, on {{day}}, was the next after a meal here. Before it you had {{foods}}. Once is not a pattern.',
-    noFoods: 'No food in these entries came just before a {{band}} movement.',
+    noFoods: 'No {{band}} movement is matched with a food that these entries name.',
     afterEverything:
       'Whatever you had, the next movement was {{band}}, so no food stands out from the rest.',
     scattered: 'No food stands out before the {{band}} movements.',
-    onlyBefore: 'You had {{foods}} before a {{band}} one and no other, but once is not a pattern.',
+    onlyBefore: 'A {{band}} one followed {{foods}}, but one movement is not a pattern.',
   },
   notBefore: {
     foods: 'The next movement was always normal after {{foods}}.',
-    none: 'No food has a clean record yet, with a normal movement after it every time and at least twice.',
+    none: 'No food has a long enough clean record yet.',
     noNormal: 'No movement was normal, so there are no good days to compare with yet.',
   },
   tryNext: {
     logMore: 'Log each meal and each movement for a few more days, then run this again.',
     leaveOut:
-      'This is little to go on, and could be chance. See whether the Map agrees about {{food}}, or go without it for a few days and compare.',
+      'This is little to go on, and could be chance. See whether the Map agrees about {{food}}. If it is a food you can do without, skip it for a few days and compare.',
     separate:
-      'This is little to go on, and could be chance. Try having {{foods}} a few days apart, and see what follows each.',
+      'This is little to go on, and could be chance. If {{foods}} are foods you can do without, have them a few days apart and see what follows each.',
     noLead:
       'These entries give no reason to drop any one food. Keep logging: the Map uses your whole diary, and can show what a few days can’t.',
     carryOn:

@@ -5,15 +5,9 @@ export const findings: typeof english = {
   band: { hard: '딱딱한 변', normal: '보통 변', loose: '묽은 변' },
   list: '{{rest}}, {{last}}',
   moreFoods: '{{named}} 외 {{number}}가지',
-  counted: '{{food}}({{times}})',
-  countedEach: '{{food}}(각 {{times}})',
-  twice: '2번',
-  times: '{{number}}번',
-  share: {
-    both: '2번 모두',
-    all: '{{total}}번 모두',
-    some: '{{total}}번 중 {{number}}번이',
-  },
+  counted: '{{food}}(배변 {{number}}번)',
+  countedEach: '{{food}}(각각 배변 {{number}}번)',
+  matching: '식사마다 48시간 안의 첫 배변을 짝지어 봐요.',
   delay: {
     within_one: '{{count}}시간 안에',
     within_other: '{{count}}시간 안에',
@@ -22,8 +16,8 @@ export const findings: typeof english = {
     between: '{{least}}~{{most}}시간 뒤에',
   },
   overview: {
-    onDay: '{{first}}에 {{meals}}, {{movements}}을 기록했어요.',
-    overDays: '{{first}}부터 {{last}}까지 {{meals}}, {{movements}}을 기록했어요.',
+    onDay: '{{first}}의 {{meals}}, {{movements}}을 살펴봤어요.',
+    overDays: '{{first}}부터 {{last}}까지의 {{meals}}, {{movements}}을 살펴봤어요.',
     meals_zero: '식사 0번',
     meals_one: '식사 {{count}}번',
     meals_other: '식사 {{count}}번',
@@ -47,7 +41,6 @@ export const findings: typeof english = {
   },
   tooLittle: {
     heading: '아직 기록이 적어요',
-    matching: '식사마다 48시간 안의 첫 배변을 짝지어 봐요.',
     followed_zero: '그런 배변이 아직 없어요.',
     followed_one: '그런 배변이 아직 {{count}}번뿐이에요.',
     followed_other: '그런 배변이 아직 {{count}}번뿐이에요.',
@@ -55,7 +48,11 @@ export const findings: typeof english = {
   },
   before: {
     noBadMovement: '묽거나 딱딱한 변이 없어서 되짚어 볼 음식도 없어요.',
-    standout: '{{foods}} 다음의 첫 배변은 {{share}} {{band}}이었고, {{delay}} 나왔어요.',
+    standout: {
+      both: '{{foods}} 다음의 배변 2번은 모두 {{band}}이었고, {{delay}} 나왔어요.',
+      all: '{{foods}} 다음의 배변 {{total}}번은 모두 {{band}}이었고, {{delay}} 나왔어요.',
+      some: '{{foods}} 다음의 배변 {{total}}번 중 {{number}}번이 {{band}}이었고, {{delay}} 나왔어요.',
+    },
     otherwise_zero: '다른 식사 다음에는 {{total}}번 중 한 번도 그렇지 않았어요.',
     otherwise_one: '다른 식사 다음에는 {{total}}번 중 {{count}}번이 그랬어요.',
     otherwise_other: '다른 식사 다음에는 {{total}}번 중 {{count}}번이 그랬어요.',
@@ -67,7 +64,7 @@ export const findings: typeof english = {
     noFoods: '이번 기록에는 바로 다음 배변이 {{band}}이었던 음식이 없어요.',
     afterEverything: '무엇을 먹었든 다음 배변이 {{band}}이어서 특별히 눈에 띄는 음식은 없어요.',
     scattered: '{{band}} 앞에 유난히 자주 나온 음식은 없어요.',
-    onlyBefore: '{{foods}} 기록은 {{band}} 앞에만 있지만, 한 번만으로는 경향이라고 할 수 없어요.',
+    onlyBefore: '{{foods}} 다음에 {{band}}을 봤지만, 배변 한 번만으로는 경향이라고 할 수 없어요.',
   },
   notBefore: {
     foods: '{{foods}} 다음의 첫 배변은 매번 보통 변이었어요.',
@@ -77,9 +74,9 @@ export const findings: typeof english = {
   tryNext: {
     logMore: '며칠 더 식사와 배변을 빠짐없이 기록한 뒤 다시 해설을 받아 보세요.',
     leaveOut:
-      '횟수가 적어서 우연일 수도 있어요. 음식 지도에서도 그런지 확인하거나, 며칠만 {{food}} 없이 지내며 비교해 보세요.',
+      '횟수가 적어서 우연일 수도 있어요. 음식 지도에서도 그런지 확인해 보세요. 안 먹어도 되는 음식이라면 며칠만 {{food}} 없이 지내며 비교해 보세요.',
     separate:
-      '횟수가 적어서 우연일 수도 있어요. {{foods}} 중 한 가지씩 며칠 간격을 두고 먹으면서 그다음 배변을 살펴보세요.',
+      '횟수가 적어서 우연일 수도 있어요. 매일 먹지 않아도 되는 음식이라면 {{foods}} 중 한 가지씩 며칠 간격을 두고 먹으면서 그다음 배변을 살펴보세요.',
     noLead:
       '이번 기록만으로는 어떤 음식을 뺄 이유가 없어요. 계속 기록해 보세요. 음식 지도는 전체 기록을 쓰기 때문에 며칠로는 안 보이던 것도 보일 수 있어요.',
     carryOn:
