@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import { ANSWER_TIME_LIMIT } from '@/domain/remote/endpoints';
 import type { ServerConfig } from './config';
+import { answerClientError } from './http/failure';
 import { createRoutes, type Log } from './routes';
 
 interface Listening {
@@ -25,6 +26,7 @@ export async function listen(config: ServerConfig, log: Log): Promise<Listening>
       request.removeAllListeners('data').resume();
     },
   );
+  server.on('clientError', answerClientError);
   await once(server.listen(config.port, config.host), 'listening');
   return { server, port: (server.address() as AddressInfo).port };
 }

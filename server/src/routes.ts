@@ -18,19 +18,16 @@ export function createRoutes(config: ServerConfig, log: Log): Hono {
   const place = endpointRoute(config, {
     endpoint: PLACE_ENDPOINT,
     upstream: config.geocoderUrl ? placeNamer(config.geocoderUrl) : undefined,
-    perMinute: 60,
     atOnce: 128,
   });
   const reading = endpointRoute(config, {
     endpoint: READING_ENDPOINT,
     upstream: model && readingWriter(model),
-    perMinute: 6,
     atOnce: 16,
   });
   const photo = endpointRoute(config, {
     endpoint: PHOTO_ENDPOINT,
     upstream: model && photoReader(model),
-    perMinute: 12,
     atOnce: 16,
   });
 

@@ -71,12 +71,40 @@ it.each([
   'Milk is your trigger.',
   'Milk causes loose stools.',
   'You may be lactose intolerant.',
+  'Milk may cause loose stools.',
+  'Milk is the cause.',
+  'Rice does not cause loose stools.',
+  'This does not prove it but milk causes them.',
   'Rice is safe.',
+  'Rice seems to be safe.',
+  '우유가 원인이에요.',
+  '우유가 원인이라고 볼 수 있어요.',
   '우유가 설사를 유발해요.',
 ])('never tells me "%s"', async (before) => {
   const { reading } = await serve(writes({ ...THREE_PARAGRAPHS, before }));
 
   await expect(reading.run(MILK, ENGLISH)).rejects.toThrow('502');
+});
+
+it.each([
+  'This does not show what causes it.',
+  'That doesn’t necessarily mean milk is a trigger.',
+  'This is timing, not cause.',
+  'To be safe, tell a doctor about the blood.',
+  '이 기록만으로 원인을 알 수는 없어요.',
+  '우유가 원인이라고 단정하기는 어려워요.',
+])('keeps my reading when it says "%s"', async (tryNext) => {
+  const { reading } = await serve(writes({ ...THREE_PARAGRAPHS, tryNext }));
+
+  expect((await reading.run(MILK, ENGLISH)).text).toContain(tryNext);
+});
+
+it('keeps to three paragraphs when the model breaks one in two', async () => {
+  const { reading } = await serve(
+    writes({ ...THREE_PARAGRAPHS, notBefore: 'None followed\n\nrice.' }),
+  );
+
+  expect(await reading.run(MILK, ENGLISH)).toEqual({ text: READING });
 });
 
 it('can name a food of mine that has "safe" in its name', async () => {

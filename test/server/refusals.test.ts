@@ -10,6 +10,9 @@ import { answers, finds } from './upstreamMock';
 const MILK = payloadWith('milk');
 const withEntry = (entry) => ({ ...MILK, entries: [entry] });
 
+const photoHead = (length) =>
+  `POST /photo HTTP/1.1\r\nHost: localhost\r\nContent-Type: application/json\r\nContent-Length: ${length}\r\n\r\n`;
+
 async function expectRefusal(response, status, message) {
   expect(await response.json()).toEqual({ error: { status, message } });
   expect(response.status).toBe(status);
@@ -81,13 +84,49 @@ it.each([
   const half = Buffer.alloc(8_000_000);
 
   await pipeline(async function* upload() {
-    yield `POST /photo HTTP/1.1\r\nHost: localhost\r\nContent-Length: ${2 * half.length}\r\n\r\n`;
+    yield photoHead(2 * half.length);
     yield half;
     await pause(700);
     yield half;
   }, phone);
 
   expect(await readAll(phone)).toContain(`HTTP/1.1 ${status}`);
+});
+
+describe('an upload that stalls', () => {
+  async function stall() {
+    const { server, log } = await serve(finds('Cafe'));
+    Object.assign(server, { headersTimeout: 100, requestTimeout: 100 });
+    const phone = connect(server.address().port, '127.0.0.1');
+    phone.write(`${photoHead(1000)}{"photo": "/9j/`);
+    const [head, body] = (await readAll(phone)).split('\r\n\r\n');
+    return { head, body, log };
+  }
+
+  it('gets 408, in the same shape', async () => {
+    const { head, body } = await stall();
+
+    expect(head).toContain('HTTP/1.1 408');
+    expect(JSON.parse(body)).toEqual({
+      error: { status: 408, message: 'The upload took too long' },
+    });
+  });
+
+  it('is not logged as a bad request', async () => {
+    const { log } = await stall();
+    while (log.length === 0) await pause(10);
+
+    expect(log).toEqual([expect.stringContaining('/photo 408')]);
+  });
+});
+
+it('names the header when good JSON is sent as a form, as curl does', async () => {
+  const { post } = await serve(finds('Cafe'));
+  const asForm = { 'Content-Type': 'application/x-www-form-urlencoded' };
+
+  const response = await post('/place', { lat: 1, lng: 2 }, asForm);
+
+  await expectRefusal(response, 400, 'Content-Type must be application/json');
 });
 
 describe('with no upstreams', () => {

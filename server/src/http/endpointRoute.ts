@@ -5,15 +5,13 @@ import type { Locale } from '@/domain/food';
 import type { Endpoint } from '@/domain/remote/endpoints';
 import type { ServerConfig } from '../config';
 import type { Upstream } from '../upstream/upstream';
-import { checkRequest } from './checkRequest';
+import { checkRequest, requireJson } from './checkRequest';
 import { Failure } from './failure';
 import { limitAtOnce, limitPerMinute } from './throttle';
 
 interface RouteOptions<Sent, Reply> {
   endpoint: Endpoint<Sent, Reply>;
   upstream: Upstream<Sent, Reply> | undefined;
-  /** Requests from one address. */
-  perMinute: number;
   /** Requests from everyone. */
   atOnce: number;
 }
@@ -21,9 +19,9 @@ interface RouteOptions<Sent, Reply> {
 /** The cheap refusals come first, before any of the body is read. */
 export function endpointRoute<Sent, Reply extends object>(
   { proxyHops, upstreamTimeLimit }: ServerConfig,
-  { endpoint, upstream, perMinute, atOnce }: RouteOptions<Sent, Reply>,
+  { endpoint, upstream, atOnce }: RouteOptions<Sent, Reply>,
 ): Hono {
-  const { path, maxBodyBytes, request, reply } = endpoint;
+  const { path, maxBodyBytes, perMinute, request, reply } = endpoint;
   if (!upstream) {
     return new Hono().post(path, () => {
       throw new Failure(503, `This server is not set up for ${path}`);
@@ -33,6 +31,7 @@ export function endpointRoute<Sent, Reply extends object>(
   return new Hono().post(
     path,
     limitPerMinute(perMinute, proxyHops),
+    requireJson,
     limitAtOnce(atOnce),
     bodyLimit({
       maxSize: maxBodyBytes,
@@ -50,8 +49,6 @@ export function endpointRoute<Sent, Reply extends object>(
         const answer = await upstream(c.req.valid('json').sent, { language, signal });
         return c.json(reply.validateSync(answer, { strict: true }));
       } catch (error) {
-        // Nobody hears this answer, but the log must not count it against the upstream.
-        if (c.req.raw.signal.aborted) throw new Failure(408, 'The caller left');
         if (signal.aborted) throw new Failure(504, 'The upstream took too long');
         throw error instanceof Failure
           ? error

@@ -6,14 +6,11 @@ import type { ReadingReply } from '@/domain/remote/endpoints';
 import type { ReadingPayload } from '@/domain/remote/readingPayload';
 import { Failure } from '../http/failure';
 import { LANGUAGE_NAMES, type ChatModel } from './chatModel';
+import { claimsTooMuch } from './claimsTooMuch';
 import type { Upstream } from './upstream';
 
 const paragraph = string().trim().required();
 const paragraphs = object({ before: paragraph, notBefore: paragraph, tryNext: paragraph });
-
-/** Words that claim more than timing can show. A model can ignore the prompt that forbids them. */
-const CLAIMS =
-  /\b(trigger(s|ed|ing)?|caus(es|ed|ing)|intoleran(t|ces?)|(un)?safe)\b|유발|불내증|안전/i;
 
 const VOICE: Record<Locale, string> = {
   en: 'Speak to the diarist as "you". Never use the words trigger, cause, intolerant or safe in any form, not even to deny them.',
@@ -53,20 +50,9 @@ export function readingWriter(ask: ChatModel): Upstream<ReadingPayload, ReadingR
       signal,
     });
     const { before, notBefore, tryNext } = paragraphs.validateSync(answer);
-    const text = [before, notBefore, tryNext].join('\n\n');
+    // The app finds the three by the blank lines between them.
+    const text = [before, notBefore, tryNext].map((each) => each.replace(/\s+/g, ' ')).join('\n\n');
     if (claimsTooMuch(text, payload)) throw new Failure(502, 'The model claimed more than timing');
     return { text };
   };
-}
-
-/** A food may be called "safe catch tuna", and naming it is no claim. */
-function claimsTooMuch(text: string, { summary, entries }: ReadingPayload): boolean {
-  const names = [
-    ...summary.foods.map(({ name }) => name),
-    ...entries.flatMap((entry) => (entry.kind === 'meal' ? entry.foods : [])),
-  ];
-  const ownWords = names
-    .filter((name) => CLAIMS.test(name))
-    .reduce((rest, name) => rest.replaceAll(name, ' '), text.toLowerCase());
-  return CLAIMS.test(ownWords);
 }

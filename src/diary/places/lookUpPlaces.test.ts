@@ -80,6 +80,15 @@ describe('a place lookup', () => {
     expect(lookup).toHaveBeenCalledTimes(2);
   });
 
+  it('stays queued when there are more than the server takes in a minute', async () => {
+    const { diary, lookup, run } = await aMealToName();
+    for (let meal = 0; meal < 60; meal++) addMeal(diary, '2026-03-09 12:00', 'rice', POSITION);
+    await run();
+
+    expect(lookup).toHaveBeenCalledTimes(30);
+    expect(readPlaceQueue(diary)).toHaveLength(31);
+  });
+
   it('is not sent for a meal that was given a name while it waited', async () => {
     const { lookup, run, edit } = await aMealToName();
     edit({ placeName: 'Home' });

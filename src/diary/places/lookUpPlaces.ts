@@ -1,6 +1,6 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { PLACE_NAME_LIMIT } from '@/domain/meal';
-import type { PlaceRequest } from '@/domain/remote/endpoints';
+import { PLACE_ENDPOINT, type PlaceRequest } from '@/domain/remote/endpoints';
 import { languageFor } from '@/domain/settings';
 import { OfflineError } from '@/services/remote';
 import type { Services } from '@/services/Services';
@@ -11,9 +11,13 @@ import { queueLookup, readPlaceQueue, takeLookup, type QueuedLookup } from './pl
 
 type LookupServices = Pick<Services, 'remote' | 'region'>;
 
+/** A refused lookup is lost, so a long queue waits rather than meet the server's limit. */
+const LOOKUPS_A_RUN = PLACE_ENDPOINT.perMinute / 2;
+
 /** What a launch and the background task both do. One at a time, to spare the geocoder. */
 export async function lookUpQueuedPlaces(diary: Diary, services: LookupServices): Promise<void> {
-  for (const lookup of readPlaceQueue(diary)) await lookUpPlace(diary, services, lookup);
+  const lookups = readPlaceQueue(diary).slice(0, LOOKUPS_A_RUN);
+  for (const lookup of lookups) await lookUpPlace(diary, services, lookup);
 }
 
 /**

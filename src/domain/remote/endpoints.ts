@@ -12,6 +12,8 @@ const PHOTO_BASE64_LIMIT = (PHOTO_BYTE_LIMIT / 3) * 4;
 export interface Endpoint<Sent, Reply> {
   path: string;
   maxBodyBytes: number;
+  /** How many the server takes from one address. */
+  perMinute: number;
   request: Schema<Sent>;
   reply: Schema<Reply>;
 }
@@ -46,6 +48,7 @@ export type PhotoReply = InferType<typeof photoReply>;
 export const PLACE_ENDPOINT: Endpoint<PlaceRequest, PlaceReply> = {
   path: '/place',
   maxBodyBytes: 1024,
+  perMinute: 60,
   request: placeRequest.exact().required(),
   reply: placeReply.required(),
 };
@@ -54,6 +57,7 @@ export const READING_ENDPOINT: Endpoint<ReadingPayload, ReadingReply> = {
   path: '/reading',
   // Room for the longest entries at three bytes a character, and the summary.
   maxBodyBytes: 160 * 1024,
+  perMinute: 6,
   request: readingPayload,
   reply: readingReply.required(),
 };
@@ -61,6 +65,7 @@ export const READING_ENDPOINT: Endpoint<ReadingPayload, ReadingReply> = {
 export const PHOTO_ENDPOINT: Endpoint<PhotoRequest, PhotoReply> = {
   path: '/photo',
   maxBodyBytes: PHOTO_BASE64_LIMIT + 1024,
+  perMinute: 12,
   request: photoRequest.typeError('The request must be an object').exact().required(),
   reply: photoReply.required(),
 };
