@@ -55,6 +55,15 @@ describe('copying health days', () => {
     expect(copied()).toEqual(withSleep);
   });
 
+  it('fills the gap of a metric that was taken away and granted again', async () => {
+    const slept = (day) => aHealthDay(day, { sleepMin: 420 });
+    const { diary, store, copied } = await aLinkedDiary(slept('2026-01-05'), monday);
+    store.share(slept('2026-01-05'), slept('2026-02-05'), { ...monday, sleepMin: 420 });
+    await copyNewHealth(diary, store);
+
+    expect(copied()).toContainEqual(slept('2026-02-05'));
+  });
+
   it('keeps the days that a new phone’s store does not have', async () => {
     const { diary, store, copied } = await aLinkedDiary(january, monday);
     const today = aHealthDay('2026-03-10', { steps: 300 });

@@ -1,4 +1,4 @@
-import { metricsIn, type HealthDay } from '@/domain/health';
+import { HEALTH_METRICS, metricsIn, type HealthDay, type HealthMetric } from '@/domain/health';
 import { daysBetween, periodEnding, type Period } from '@/domain/time';
 import type { HealthStore } from '@/services/HealthStore';
 import { readLoggedPeriod } from '../days';
@@ -16,25 +16,56 @@ const FEWEST_DAYS = 180;
 /** Health Connect refuses more than 5,000 days at once. */
 const MOST_DAYS = 10 * 365;
 
-/** Copies the store's days for the whole diary, and says whether it gave any. */
-export async function copyAllHealth(diary: Diary, store: HealthStore): Promise<boolean> {
+/** The whole diary, within those two limits. */
+export function periodToCopy(diary: Diary): Period {
   const today = todayIn(diary);
   const diaryDays = daysBetween(readLoggedPeriod(diary)?.first ?? today, today) + 1;
-  const period = periodEnding(today, Math.min(Math.max(diaryDays, FEWEST_DAYS), MOST_DAYS));
-  return keep(diary, await readWhileWanted(diary, store, period));
+  return periodEnding(today, Math.min(Math.max(diaryDays, FEWEST_DAYS), MOST_DAYS));
+}
+
+/** Copies the store's days for the whole diary, and gives the metrics that the store shares. */
+export async function copyAllHealth(diary: Diary, store: HealthStore): Promise<HealthMetric[]> {
+  const days = await readWhileWanted(diary, store, periodToCopy(diary));
+  keep(diary, days);
+  return metricsIn(days);
 }
 
 /** The same from a week before the last copy, which is all that a return to the app needs. */
-export async function copyNewHealth(diary: Diary, store: HealthStore): Promise<boolean> {
+export async function copyNewHealth(diary: Diary, store: HealthStore): Promise<HealthMetric[]> {
   const lastCopied = readLastHealthDay(diary);
   if (!lastCopied) return copyAllHealth(diary, store);
 
   const today = todayIn(diary);
   const period = periodEnding(today, Math.max(daysBetween(lastCopied, today), 0) + RECENT_DAYS);
   const days = await readWhileWanted(diary, store, period);
-  // A metric that is seen for the first time was only just granted, and has a past to fetch.
-  const hasNewMetric = metricsIn(days).some((metric) => !readLastHealthDay(diary, metric));
-  return days.length === 0 || hasNewMetric ? copyAllHealth(diary, store) : keep(diary, days);
+  const recent = metricsIn(days);
+  // A metric that is new, or back after a break, may just have been granted, with a past to fetch.
+  const hasNewMetric = recent.some(
+    (metric) => (readLastHealthDay(diary, metric) ?? '') < period.first,
+  );
+  if (days.length === 0 || hasNewMetric) return copyAllHealth(diary, store);
+
+  keep(diary, days);
+  const isShared = await Promise.all(
+    HEALTH_METRICS.map((metric) => recent.includes(metric) || stillShares(diary, store, metric)),
+  );
+  return HEALTH_METRICS.filter((_, index) => isShared[index]);
+}
+
+/** Tells a metric that was taken away from one that was only not measured lately. */
+async function stillShares(
+  diary: Diary,
+  store: HealthStore,
+  metric: HealthMetric,
+): Promise<boolean> {
+  const lastCopied = readLastHealthDay(diary, metric);
+  if (!lastCopied) return false;
+  const itsLastWeek = periodEnding(lastCopied, RECENT_DAYS);
+  // Health Connect rejects a read of days that are older than the app may see.
+  return readWhileWanted(diary, store, itsLastWeek).then(
+    (days) => metricsIn(days).includes(metric),
+    () => true,
+  );
 }
 
 /** Gives nothing if the switch is off, also when it went off or the diary was erased meanwhile. */
@@ -49,9 +80,8 @@ async function readWhileWanted(
   return isWanted() ? days : [];
 }
 
-function keep(diary: Diary, days: HealthDay[]): boolean {
-  if (days.length === 0) return false;
+function keep(diary: Diary, days: HealthDay[]): void {
+  if (days.length === 0) return;
   const { first } = periodEnding(todayIn(diary), RECENT_DAYS);
   saveHealthDays(diary, days, days[0].day > first ? days[0].day : first);
-  return true;
 }

@@ -1,8 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { addMeal, addMovement } from '@test/aDiary';
 import { aPhone } from '@test/aPhone';
+import { aNewPhone } from '@test/backup/steps';
 import { aHealthDay } from '@test/fakes/fakeHealthStore';
 import { control, openApp, returnToApp, settle, tap } from '@test/screens';
+import { readDiaryCopy } from '@/diary/backup/readDiaryCopy';
+import { takeInCopy } from '@/diary/backup/takeInCopy';
+import { readHealthDays } from '@/diary/health/healthDays';
 
 const HEALTH_SWITCH = /^Apple Health/;
 const HINT = /^Grant in system settings/;
@@ -109,6 +113,38 @@ describe('health access', () => {
     await returnToApp(phone);
 
     expect(await figuresInCalendar()).toEqual([]);
+  });
+
+  describe('to a weight from nine days ago', () => {
+    const weighed = aHealthDay('2026-03-01', { weightKg: 64 });
+    const walked = aHealthDay('2026-03-10', { steps: 7420 });
+
+    it.each([
+      ['keeps its row while the store still shares it', [weighed, walked], 1],
+      ['hides its row when only weight is taken away', [walked], 0],
+    ])('%s', async (_title, stillShared, rowCount) => {
+      const phone = await switchOn([weighed, walked]);
+      phone.services.health.share(...stillShared);
+      await returnToApp(phone);
+      await tap('Patterns');
+      await tap('Habit');
+
+      expect(screen.getByRole('img', { name: /^Steps/ })).toBeVisible();
+      expect(screen.queryAllByRole('img', { name: /^Weight/ })).toHaveLength(rowCount);
+    });
+  });
+
+  it('fetches the days of an older diary as soon as it is restored', async () => {
+    const longAgo = aHealthDay('2024-05-01', { steps: 5000 });
+    const oldPhone = await aNewPhone();
+    addMovement(oldPhone.diary, '2024-05-01 08:00', 4);
+    const phone = await switchOn([longAgo, today]);
+    await act(async () => void takeInCopy(phone.diary, readDiaryCopy(oldPhone.diary)));
+    await settle();
+
+    expect(readHealthDays(phone.diary, { first: longAgo.day, last: longAgo.day })).toEqual([
+      longAgo,
+    ]);
   });
 
   it('hides the figures when it is switched off', async () => {

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
-import { copyAllHealth, copyNewHealth } from '@/diary/health/copyHealth';
+import { copyAllHealth } from '@/diary/health/copyHealth';
 import { changeSettings, readSettings } from '@/diary/settings';
+import { HEALTH_METRICS, type HealthMetric } from '@/domain/health';
 import { useDiaryWrite } from '../../hooks/useDiaryWrite';
 import { useDiary } from '../../providers/DiaryContext';
 import { useServices } from '../../providers/ServicesContext';
@@ -10,17 +11,20 @@ import { storePerDiary } from '../../store/storePerDiary';
 /** How the last look at the store went. "empty" is also what refused access looks like. */
 export type HealthStatus = 'unread' | 'asking' | 'shared' | 'empty' | 'noStore' | 'failed';
 
-interface HealthLink {
+interface LastLook {
   status: HealthStatus;
-  isOn: boolean;
-  /** Days that were copied earlier are hidden once access is taken away. */
-  showsRows: boolean;
-  switchOn: () => Promise<void>;
-  switchOff: () => void;
-  refresh: () => Promise<void>;
+  /** Days that were copied earlier are hidden once access to their metric is taken away. */
+  hidden: readonly HealthMetric[];
 }
 
-const statusOf = storePerDiary<HealthStatus>('unread');
+interface HealthLink extends LastLook {
+  isOn: boolean;
+  switchOn: () => Promise<void>;
+  switchOff: () => void;
+  refresh: (how: typeof copyAllHealth) => Promise<void>;
+}
+
+const lastLookOf = storePerDiary<LastLook>({ status: 'unread', hidden: [] });
 
 /** The diary's link to the phone's health store. */
 export function useHealthLink(): HealthLink {
@@ -28,40 +32,42 @@ export function useHealthLink(): HealthLink {
   const { health } = useServices();
   const { healthAccess } = useSettings();
   const write = useDiaryWrite();
-  const store = statusOf(diary);
-  const status = useStore(store);
+  const lastLook = lastLookOf(diary);
+  const { status, hidden } = useStore(lastLook);
+  const report = (news: HealthStatus): void => lastLook.setState({ status: news });
 
-  async function report(work: Promise<HealthStatus>): Promise<void> {
-    store.setState(await work.catch((): HealthStatus => 'failed'));
+  async function copy(how: typeof copyAllHealth): Promise<void> {
+    const shared = await how(diary, health);
+    lastLook.setState({
+      status: shared.length > 0 ? 'shared' : 'empty',
+      hidden: HEALTH_METRICS.filter((metric) => !shared.includes(metric)),
+    });
   }
 
-  async function copy(how: typeof copyAllHealth): Promise<HealthStatus> {
-    return (await how(diary, health)) ? 'shared' : 'empty';
-  }
-
-  async function askAndCopy(): Promise<HealthStatus> {
-    store.setState('asking');
+  async function askAndCopy(): Promise<void> {
+    report('asking');
     const erased = diary.untilErased();
-    if (!(await health.askForAccess())) return 'noStore';
+    if (!(await health.askForAccess())) return report('noStore');
     const isOn = !erased.aborted && write(() => changeSettings(diary, { healthAccess: true }));
-    return isOn ? copy(copyAllHealth) : 'unread';
+    return isOn ? copy(copyAllHealth) : report('unread');
   }
 
   function switchOff(): void {
-    if (write(() => changeSettings(diary, { healthAccess: false }))) store.setState('unread');
+    if (write(() => changeSettings(diary, { healthAccess: false }))) report('unread');
   }
 
-  async function refresh(): Promise<void> {
+  async function refresh(how: typeof copyAllHealth): Promise<void> {
     // Closing the phone's question counts as a return to the app.
-    const isAsking = store.getState() === 'asking';
-    if (readSettings(diary).healthAccess && !isAsking) await report(copy(copyNewHealth));
+    const isAsking = lastLook.getState().status === 'asking';
+    if (isAsking || !readSettings(diary).healthAccess) return;
+    await copy(how).catch(() => report('failed'));
   }
 
   return {
     status,
+    hidden: healthAccess ? hidden : HEALTH_METRICS,
     isOn: healthAccess || status === 'asking',
-    showsRows: healthAccess && status !== 'empty',
-    switchOn: () => report(askAndCopy()),
+    switchOn: () => askAndCopy().catch(() => report('failed')),
     switchOff,
     refresh,
   };

@@ -7,17 +7,18 @@ import { useLanguage, useRegion } from '../../store/ambient';
 import { useHealthLink } from './useHealthLink';
 
 interface ShownHealth {
-  /** None while access is off or refused. */
+  /** A metric is null while access to it is off or refused. */
   days: HealthDay[];
   figureOf: (metric: HealthMetric, value: number) => string;
 }
 
 export function useShownHealth(period: Period): ShownHealth {
-  const { showsRows } = useHealthLink();
+  const { hidden } = useHealthLink();
+  const blanks = Object.fromEntries(hidden.map((metric) => [metric, null]));
   const days = useDiaryQuery(readHealthDays, period);
   const units = { language: useLanguage(), usesPounds: useRegion().usesPounds };
   return {
-    days: showsRows ? days : [],
+    days: days.map((day) => ({ ...day, ...blanks })),
     figureOf: (metric, value) => healthFigure(metric, value, units),
   };
 }
