@@ -22,7 +22,7 @@ porterhouse, cornish hen, guinea fowl, partridge, sweetbread, chitlins, boudin, 
 lap cheong, chashu, vienna sausage, black forest ham, honey ham, burger patty = hamburger patty,
 beef brisket, beef sirloin, pork carnitas, turkey pepperoni, turkey ham, beef frank, beef salami,
 beef tip, beef cheek, beef chuck, cube steak, round steak, lamb leg, lamb neck, lamb shoulder,
-pig ear, pig feet, horse meat
+pig ear, pig feet, horse meat, turkey meatball, turkey sausage, chicken sausage, pork sausage
 `;
 
 export const SEAFOOD = `

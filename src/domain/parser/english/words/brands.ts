@@ -50,5 +50,5 @@ crisco, blue bell, edy's, dreyer's, turkey hill, cabot, noosa, wallaby, so delic
 violife, daiya, schar, udi's, stacy's, utz, herr's, cape cod, tyrrells, mccain, aunt bessie's,
 mr kipling, cathedral city, yeo valley, arla, robinsons, schweppes, canada dry, pure leaf, arizona,
 bolthouse, celestial seasonings, bigelow, lavazza, arnott's, chicken of the sea, peter pan,
-nature's bakery, simple truth
+nature's bakery, simple truth, gorton's
 `;

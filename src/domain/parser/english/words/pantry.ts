@@ -22,7 +22,7 @@ pasta, spaghetti, penne = penne pasta, fusilli, rigatoni, macaroni, elbow macaro
 fettuccine, tagliatelle, pappardelle, farfalle, bow tie pasta, angel hair pasta = angel hair,
 rotini, ziti, orzo, orecchiette, bucatini, cavatappi, vermicelli, gnocchi, spaetzle, noodle,
 egg noodle, rice noodle, glass noodle, instant noodle, cup noodle, pot noodle, udon = udon noodle,
-soba = soba noodle, somen, shirataki, zoodle = zucchini noodle
+soba = soba noodle, somen, shirataki, zoodle = zucchini noodle, lentil pasta, chickpea pasta
 `;
 
 export const BREADS = `

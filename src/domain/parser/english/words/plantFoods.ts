@@ -20,7 +20,7 @@ bell pepper = sweet pepper, red pepper, green pepper, yellow pepper, orange pepp
 chili pepper, banana pepper, capsicum, green chili, red chili, jalapeno = jalapeno pepper,
 habanero = habanero pepper, poblano = poblano pepper, serrano = serrano pepper,
 shishito = shishito pepper, pepperoncini, pimento, corn, sweetcorn, corn on the cob, baby corn,
-hominy, pea, green pea, snow pea, sugar snap pea = snap pea = sugar snap, garden pea, mushy pea,
+hominy, pea, green pea, snow pea, snap pea = sugar snap pea = sugar snap, garden pea, mushy pea,
 mangetout, green bean, string bean, runner bean, okra, bhindi, gourd, bitter gourd, bottle gourd,
 bitter melon, chayote, nopales, mushroom, button mushroom, chestnut mushroom, oyster mushroom,
 shiitake = shiitake mushroom, portobello = portobello mushroom = portabella = portabella mushroom,
@@ -52,16 +52,16 @@ beyond meat, tofurky
 export const FRUIT = `
 fruit, dried fruit, citrus, apple, green apple, granny smith apple = granny smith, gala apple,
 fuji apple, honeycrisp apple, pink lady apple = pink lady, applesauce, pear, asian pear, quince,
-banana, orange, blood orange, navel orange, mandarin = mandarin orange, clementine, tangerine,
-satsuma, grapefruit, pomelo, kumquat, peach, nectarine, apricot, plum, damson, greengage, prune,
-cherry, grape, raisin, sultana, currant, blackcurrant, redcurrant, berry, strawberry, blueberry,
-raspberry, blackberry, cranberry, gooseberry, elderberry, mulberry, boysenberry, lingonberry,
-huckleberry, goji berry = goji, acai, melon, watermelon, cantaloupe = cantaloupe melon,
+banana, orange, blood orange, navel orange, mandarin = mandarin orange, clementine = cutie,
+tangerine, satsuma, grapefruit, pomelo, kumquat, peach, nectarine, apricot, plum, damson, greengage,
+prune, cherry, grape, raisin, sultana, currant, blackcurrant, redcurrant, berry, strawberry,
+blueberry, raspberry, blackberry, cranberry, gooseberry, elderberry, mulberry, boysenberry,
+lingonberry, huckleberry, goji berry = goji, acai, melon, watermelon, cantaloupe = cantaloupe melon,
 honeydew = honeydew melon, rockmelon, muskmelon, pineapple, mango, papaya, guava, kiwi = kiwi fruit,
 passion fruit, dragon fruit, star fruit, jackfruit, breadfruit, durian, lychee, longan, rambutan,
 mangosteen, persimmon, pomegranate, fig, date, medjool date, jujube, loquat, feijoa, soursop,
 cherimoya, custard apple, sapodilla, chikoo, amla, prickly pear, rhubarb, craisin, fruit cup,
-fruit cocktail
+fruit cocktail, pomegranate seed
 `;
 
 export const NUTS_AND_SEEDS = `

@@ -18,7 +18,8 @@ eccles cake, welsh cake, fairy cake, rock cake, chelsea bun, iced bun, millionai
 nanaimo bar, butter tart, egg tart, popover, toaster strudel, lady finger, black and white cookie,
 elephant ear, shoofly pie = shoo-fly pie, chess pie, mud pie, hummingbird cake, marble cake,
 coffee roll, lemon square, date square, vanilla slice, custard slice, caramel slice, jam roly-poly,
-long john donut, star crunch, oatmeal cream pie
+long john donut, star crunch, oatmeal cream pie, pumpkin pie, sweet potato pie, pumpkin bread,
+zucchini bread, bran muffin, corn muffin, oatmeal cookie, cheese scone
 `;
 
 export const DESSERTS = `
@@ -33,7 +34,7 @@ kaju katli, knafeh, turkish delight, s'mores, coffee ice cream, green tea ice cr
 matcha ice cream, ice cream sandwich, root beer float, baked alaska, clafoutis, semifreddo,
 spotted dick, knickerbocker glory, angel delight, brigadeiro, alfajor, basbousa, mysore pak,
 shrikhand, bibingka, cendol, yakgwa, caramel apple, candy apple, toffee apple, egg custard,
-fruit fool, floating island, arctic roll, italian ice, snow cone, choc ice
+fruit fool, floating island, arctic roll, italian ice, snow cone, choc ice, wendy's frosty
 `;
 
 export const CONFECTIONERY = `
@@ -72,7 +73,8 @@ twiglets, mini cheddars, slim jim, peperami, lunchable, uncrustable, namkeen, bh
 khakhra, chikki, ritz cracker = ritz, veggie straw, veggie stick, protein bite, cheese puff,
 sesame stick, pizza roll, bagel bite, snack mix, bar, oyster cracker, soda cracker, club cracker,
 skinny pop, pirate's booty, smartfood, bugles, perfect bar, power bar, built bar, balance bar,
-zone bar, pure protein bar, that's it bar, go-gurt, graze box, go ahead bar, builder's bar
+zone bar, pure protein bar, that's it bar, go-gurt, graze box, go ahead bar, builder's bar,
+plantain chips, banana chips, kale chips, rice cracker
 `;
 
 export const BREAKFAST_CEREALS = `

@@ -40,7 +40,7 @@ blintz, stir fry, cheese board, cheese plate, tv dinner, fritter, chicken a la k
 hoppin' john, frito pie, tuna noodle casserole, green bean casserole, lobster tail, crab boil,
 seafood boil, shrimp boil, crawfish boil, clam bake, blooming onion, seven layer dip, potato skin,
 spaghettios, zucchini fries, halloumi fries, chicken fries, potato fries, hot brown, garbage plate,
-egg cup, lettuce cup, city chicken, marry me chicken, hot dish, cowboy caviar
+egg cup, lettuce cup, city chicken, marry me chicken, hot dish, cowboy caviar, turkey chili
 `;
 
 export const BRITISH = `
