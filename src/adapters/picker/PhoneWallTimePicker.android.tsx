@@ -31,6 +31,7 @@ function ask(dialog: AndroidNativeProps): Promise<Date | undefined> {
       ...dialog,
       onValueChange: (_event, date) => resolve(date),
       onDismiss: () => resolve(undefined),
+      onError: () => resolve(undefined),
     });
   });
 }
