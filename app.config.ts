@@ -89,7 +89,8 @@ const config: ExpoConfig = {
   ios,
   android,
   plugins: [
-    'expo-router',
+    // A release would otherwise show the router's list of routes at afterfork://_sitemap.
+    ['expo-router', { sitemap: false }],
     'expo-sqlite',
     'expo-background-task',
     '@react-native-community/datetimepicker',

@@ -32,7 +32,10 @@ export async function checkAndroid(root: string): Promise<void> {
     /targetActivity="\.LinkActivity"[^>]*><intent-filter><action [^>]*VIEW_PERMISSION_USAGE/,
   ]);
   assertHolds(`${main}/java/app/afterfork/diary/LinkActivity.kt`, ['class LinkActivity']);
-  assertHolds(`${main}/java/app/afterfork/diary/MainActivity.kt`, [/data = null.*super\.onCreate/]);
+  assertHolds(`${main}/java/app/afterfork/diary/MainActivity.kt`, [
+    /data = null.*super\.onCreate/,
+    /class MainActivity.*super\.onNewIntent\(intent\) setIntent\(intent\) }/,
+  ]);
   assertHolds(`${main}/res/xml/no_extraction.xml`, ['<cloud-backup>', '<device-transfer>']);
   assertHolds(`${main}/res/xml/shortcuts.xml`, ['afterfork://camera', 'RECORD_FOOD_OBSERVATION']);
   assertHolds(`${main}/res/mipmap-anydpi-v26/ic_launcher.xml`, ['<foreground', '<monochrome']);

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { checkAndroid } from './checkAndroid';
 import { checkIos, TEAM_ID } from './checkIos';
+import { checkLinking } from './checkLinking';
 
 const INPUTS = [
   'app.config.ts',
@@ -29,6 +30,7 @@ async function checkPrebuild(): Promise<void> {
 
     checkIos(scratch);
     await checkAndroid(scratch);
+    checkLinking();
     console.log('Both native projects hold what they should.');
   } finally {
     rmSync(scratch, { recursive: true });
