@@ -88,6 +88,12 @@ it('finds a meal by the new name of its food, which its text does not have', () 
   expect(mealsFound('skyr')).toEqual(['Yogurt']);
 });
 
+it('finds a meal by its place', () => {
+  addMeal(diary, '2026-03-10 12:00', 'Soup', { placeName: 'Corner Café' });
+
+  expect(mealsFound('corner')).toEqual(['Soup']);
+});
+
 it('finds a food by its old name', () => {
   renameFood(diary, findFoodId(diary, 'yogurt'), 'skyr');
 

@@ -1,4 +1,4 @@
-import { desc, eq, inArray, sql } from 'drizzle-orm';
+import { desc, inArray, sql } from 'drizzle-orm';
 import type { MealWithFollower } from '@/domain/follower';
 import { closestFirst, matching, type Findable } from '@/domain/foods/search';
 import { folded } from '@/domain/foods/typedPattern';
@@ -12,7 +12,7 @@ export const FIRST_MEAL_COUNT = 16;
 
 export interface SearchIndex {
   foods: ListedFood[];
-  /** Newest first, each with its text and every name of its foods. */
+  /** Newest first, each with its text, its place and every name of its foods. */
   meals: (Findable & { id: string })[];
 }
 
@@ -26,21 +26,30 @@ export interface Found {
 /** SQLite can neither fold accents nor take Hangul apart, so the words are searched in memory. */
 export const readSearchIndex = oncePerRevision((diary): SearchIndex => {
   const foods = readListedFoods(diary);
-  const wordsById = new Map(foods.map(({ food, words }) => [food.id, words]));
-  const itsFoodIds = diary.db
-    .select({ ids: sql`group_concat(${mealFoods.foodId})` })
-    .from(mealFoods)
-    .where(eq(mealFoods.mealId, meals.id));
-  const findableMeals = diary.db
-    .select({ id: meals.id, text: meals.text, foodIds: sql<string | null>`${itsFoodIds}` })
+  const texts = diary.db
+    .select({ id: meals.id, text: meals.text, place: meals.placeName })
     .from(meals)
     .orderBy(desc(meals.day), desc(meals.eatenAt))
-    .all()
-    .map(({ id, text, foodIds }) => {
-      const names = foodIds?.split(',').map((foodId) => wordsById.get(foodId)) ?? [];
-      return { id, words: [folded(text), ...names].join('\n') };
-    });
-  return { foods, meals: findableMeals };
+    .all();
+  const byId = new Map(
+    texts.map(({ id, text, place }) => [id, { id, words: folded(`${text}\n${place ?? ''}`) }]),
+  );
+
+  // One row a food comes straight from an index, where one row a meal takes a look-up each.
+  const links = diary.db
+    .select({ foodId: mealFoods.foodId, mealIds: sql<string>`group_concat(${mealFoods.mealId})` })
+    .from(mealFoods)
+    .groupBy(mealFoods.foodId)
+    .all();
+  const namesById = new Map(foods.map(({ food, words }) => [food.id, `\n${words}`]));
+  for (const { foodId, mealIds } of links) {
+    const names = namesById.get(foodId);
+    for (const mealId of mealIds.split(',')) {
+      const meal = byId.get(mealId);
+      if (meal) meal.words += names;
+    }
+  }
+  return { foods, meals: [...byId.values()] };
 });
 
 export function searchIn(diary: Diary, index: SearchIndex, query: string, limit: number): Found {

@@ -87,6 +87,14 @@ it.each([
   expect(screen.getByText(time)).toBeOnTheScreen();
 });
 
+it('says when a meal has no foods to count', async () => {
+  const phone = await aPhone();
+  addMeal(phone.diary, '2026-03-10 08:00', '???');
+  await openApp(phone);
+
+  expect(screen.getByText('No foods listed')).toBeOnTheScreen();
+});
+
 it('opens the oldest of the meals that wait for a description', async () => {
   const phone = await aPhone();
   addMeal(phone.diary, '2026-03-10 08:00', '');

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MealWithFollower } from '@/domain/follower';
 import { GUTTER } from '@/shared/theme/tokens';
@@ -20,6 +20,12 @@ interface MealListProps {
 export function MealList({ meals, onEndReached }: MealListProps): ReactElement {
   const list = useRef<FlashListRef<MealListItem>>(null);
   useScrollToTop(list);
+
+  // Seeing the new meal is the only sign that it was saved.
+  const newestId = meals.at(0)?.id;
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [newestId]);
 
   return (
     <FlashList

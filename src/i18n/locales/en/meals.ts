@@ -19,6 +19,7 @@ export const meals = {
     nothing: 'Nothing matches “{{query}}”',
     logIt: 'Log it as a meal',
   },
+  noFoods: 'No foods listed',
   toDescribe_one: '{{count}} meal to describe',
   toDescribe_other: '{{count}} meals to describe',
   toDescribeDetail: 'Say what it was, so that its foods count',

@@ -12,7 +12,7 @@ import { MealRing } from './MealRing';
 
 interface MealRowProps {
   meal: MealWithFollower;
-  /** In place of the meal's foods and place. */
+  /** In place of the meal's foods. */
   detail?: string;
   /** In place of its time. */
   value?: string;
@@ -27,7 +27,10 @@ export function MealRow({ meal, detail, value }: MealRowProps): ReactElement {
   const foods = meal.foods.map((food) => food.name);
   const title = meal.text.trim() || foods.join(', ') || t('entry.toDescribe');
   const place = meal.placeName === null ? [] : [t('entry.atPlace', { place: meal.placeName })];
-  const secondLine = detail ?? [...foods, ...place].join(' · ');
+  // Such a meal says nothing on the map, which its owner would otherwise never learn.
+  const lacksFoods = foods.length === 0 && meal.status === 'complete';
+  const about = detail ?? (lacksFoods ? t('meals.noFoods') : foods);
+  const secondLine = [about, place].flat().join(' · ');
 
   return (
     <Touchable
