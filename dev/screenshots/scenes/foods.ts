@@ -66,6 +66,12 @@ export const foodsScenes: Scene[] = [
     path: '/meal/new',
     steps: write({ en: 'Toast with b', ko: '밥이랑 ㄱ' }),
   },
+  {
+    name: 'foods-editor-correction',
+    diary: 'sample',
+    path: '/meal/new',
+    steps: write({ en: 'Toast and a bannana', ko: '밥이랑 삼겹쌀' }),
+  },
   { name: 'foods-log-again', diary: 'sample', path: '/', steps: openLatestMeal },
   { name: 'foods-all', diary: 'sample', path: '/foods' },
   { name: 'foods-all-empty', diary: 'empty', path: '/foods' },

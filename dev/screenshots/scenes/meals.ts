@@ -22,7 +22,7 @@ export const mealsScenes: Scene[] = [
   { name: 'editor-saved-meal', diary: 'sample', path: '/', steps: ({ tap }) => tap(/\d:\d\d/) },
   {
     name: 'editor-add-food',
-    diary: 'sample',
+    diary: 'empty',
     path: '/meal/new',
     steps: ({ tap, t }) => tap(t('editor.foods.addLabel')),
   },

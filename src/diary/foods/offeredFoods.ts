@@ -1,8 +1,10 @@
 import { frequentFoods } from '@/domain/foods/frequentFoods';
+import { foodsBegunIn } from '@/domain/foods/likelyFoods';
 import type { RankedFood } from '@/domain/foods/ranking';
 import { suggestionsFor, type Suggestion, type Writing } from '@/domain/foods/suggestions';
 import type { Diary } from '../Diary';
-import { readLoggedFoods } from './loggedFoods';
+import { readEatingWith } from './earlierFoods';
+import { readKnownFoods } from './knownFoods';
 import { readRecentEating } from './recentEating';
 
 export function readFrequentFoods(diary: Diary): RankedFood[] {
@@ -10,8 +12,8 @@ export function readFrequentFoods(diary: Diary): RankedFood[] {
 }
 
 export function readSuggestions(diary: Diary, writing: Writing): Suggestion[] {
-  const recent = readRecentEating(diary);
+  const known = readKnownFoods(diary);
   // Only a typed word can bring back a food from before the recent days.
-  const foods = writing.cursor === undefined ? recent.foods : readLoggedFoods(diary);
-  return suggestionsFor(writing, { meals: recent.meals, foods });
+  const begun = foodsBegunIn(writing.text.slice(0, writing.cursor ?? 0), known);
+  return suggestionsFor(writing, readEatingWith(diary, begun), known);
 }

@@ -1,12 +1,17 @@
 import { desc, eq, inArray } from 'drizzle-orm';
 import { groupedBy } from '@/domain/collections';
-import { RECENT_DAYS, type Eating } from '@/domain/foods/ranking';
+import { RECENT_DAYS, type EatenFood, type Eating } from '@/domain/foods/ranking';
+import type { Day } from '@/domain/time';
 import { oncePerRevision } from '../oncePerRevision';
 import { mealFoods, meals } from '../schema';
 import { readKnownFoods } from './knownFoods';
 
+export interface DatedFood extends EatenFood {
+  lastDay: Day;
+}
+
 /** The recent meals and their foods. It reads no older meal, so a long diary costs no more. */
-export const readRecentEating = oncePerRevision((diary): Eating => {
+export const readRecentEating = oncePerRevision((diary): Eating<DatedFood> => {
   const recentDays = diary.db
     .selectDistinct({ day: meals.day })
     .from(meals)
@@ -16,6 +21,7 @@ export const readRecentEating = oncePerRevision((diary): Eating => {
     .select({
       id: meals.id,
       eatenAt: meals.eatenAt,
+      day: meals.day,
       slot: meals.slot,
       isDrink: meals.isDrink,
       foodId: mealFoods.foodId,
@@ -30,12 +36,12 @@ export const readRecentEating = oncePerRevision((diary): Eating => {
   const byFood = groupedBy(links, (link) => link.foodId);
   return {
     meals: [...byMeal.values()].map((ofMeal) => {
-      const { foodId, ...meal } = ofMeal[0];
+      const { foodId, day, ...meal } = ofMeal[0];
       return { ...meal, foodIds: ofMeal.map((link) => link.foodId) };
     }),
     foods: readKnownFoods(diary).flatMap((food) => {
       const latest = byFood.get(food.id)?.[0];
-      return latest ? { ...food, lastEatenAt: latest.eatenAt } : [];
+      return latest ? { ...food, lastEatenAt: latest.eatenAt, lastDay: latest.day } : [];
     }),
   };
 });

@@ -79,13 +79,14 @@ describe('completions', () => {
     expect(offered('toast with b')).toEqual(['butter', 'banana', 'bean']);
   });
 
-  it('reach a food from before the recent days', () => {
+  it('reach the foods from before the recent days, the latest first', () => {
     addMeal(diary, '2020-01-01 08:00', 'quiche');
+    addMeal(diary, '2021-01-01 08:00', 'quinoa');
     for (let day = 0; day < 30; day += 1) {
       addMeal(diary, `${plusDays('2025-01-01', day)} 12:00`, 'rice');
     }
 
-    expect(offered('q')).toEqual(['quiche']);
+    expect(offered('q')).toEqual(['quinoa', 'quiche']);
   });
 
   it('finish a name of several words first', () => {
@@ -129,5 +130,15 @@ describe('completions', () => {
     addMeal(diary, '2026-03-01 15:00', '라면');
 
     expect(offered(`김밥이랑 ${typed}`)).toEqual(['라면']);
+  });
+});
+
+describe('a correction', () => {
+  it('comes before the suggestions', () => {
+    expect(suggested('bannana and toast')[0]).toEqual({ name: 'banana', corrects: 'bannana' });
+  });
+
+  it('is not offered for a word that is only unfinished', () => {
+    expect(suggested('banan')).toEqual([{ name: 'banana', replaces: { start: 0, end: 5 } }]);
   });
 });

@@ -1,16 +1,20 @@
 import { distinctBy } from '../collections';
 import type { FoodChoice } from '../food';
+import { MEAL_TEXT_LIMIT } from '../meal';
 import { foodKey, tidyFoodName } from '../parser/foodName';
 import { indexKnownFoods } from '../parser/knownFoods';
 import { parseMeal, type KnownFood } from '../parser/parseMeal';
 import type { MealDraft } from './mealDraft';
+
+const LIST_OR_AMOUNT = /,|\.$|^an? |(?:^| )\d+[ 가-힣]/i;
 
 /** Typing redoes the parsed foods only: added ones stay, and removed ones stay removed. */
 export function withText(draft: MealDraft, text: string, known: readonly KnownFood[]): MealDraft {
   const chosen = draft.foods.filter((food) => food.source !== 'parsed');
   const removed = draft.removedFoods.map((name) => ownName(name, known));
   const settled = new Set([...removed, ...chosen.map((food) => food.name)].map(foodKey));
-  const parsed = parseMeal(text, known)
+  // More cannot be saved, and a long paste would make thousands of chips.
+  const parsed = parseMeal(text.slice(0, MEAL_TEXT_LIMIT), known)
     .filter(({ name }) => !settled.has(foodKey(name)))
     .map(({ name }): FoodChoice => ({ name, source: 'parsed' }));
   return { ...draft, text, foods: [...parsed, ...chosen] };
@@ -23,6 +27,17 @@ export function parsedAgain(draft: MealDraft, known: readonly KnownFood[]): Meal
 
 export function withFood(draft: MealDraft, food: FoodChoice): MealDraft {
   return { ...draft, foods: eachOnce([...draft.foods, food]) };
+}
+
+/** A name is kept whole, since it may be a dish that the parser splits. "2 eggs, jam" is no name. */
+export function withTypedFoods(
+  draft: MealDraft,
+  typed: string,
+  known: readonly KnownFood[],
+): MealDraft {
+  const parsed = LIST_OR_AMOUNT.test(typed.trim()) ? parseMeal(typed, known) : [];
+  const foods = parsed.length > 0 ? parsed : [{ name: ownName(typed, known) }];
+  return foods.reduce((soFar, { name }) => withFood(soFar, { name, source: 'manual' }), draft);
 }
 
 /** Until the user writes words of their own, the text lists the foods that they have tapped. */

@@ -1,7 +1,7 @@
 import { distinctBy } from '../collections';
 import type { Slot } from '../meal';
 import { isOfferable, rankFoods, type EatenFood, type Eating, type RankedFood } from './ranking';
-import { folded, spellingsOf, typedPattern, wordStartOf } from './typedPattern';
+import { folded, spellingsOf, typedPattern, wordStartOf, type NamedFood } from './typedPattern';
 
 export const SUGGESTION_COUNT = 8;
 
@@ -36,12 +36,8 @@ export function likelyFoods(eating: Eating, occasion: Occasion): EatenFood[] {
 
 /** The foods that finish the end of `text`. For "green t", green tea comes before toast. */
 export function completionsOf(text: string, eating: Eating, occasion: Occasion): Completion[] {
-  if (!ENDS_IN_A_LETTER.test(text)) return [];
-
   const foods = rankFor(eating, occasion).map(({ food }) => ({ food, words: spellingsOf(food) }));
-  const starts = [...text.matchAll(WORD)].slice(-LONGEST_NAME_WORDS).map((word) => word.index);
-  const completions = starts.flatMap((start) => {
-    const typed = folded(text.slice(start));
+  const completions = endingsOf(text).flatMap(({ start, typed }) => {
     const nameStart = new RegExp(`^${typedPattern(typed)}`, 'm');
     const wordStart = wordStartOf(typed);
     const found = foods.filter(({ words }) => wordStart.test(words));
@@ -49,6 +45,20 @@ export function completionsOf(text: string, eating: Eating, occasion: Occasion):
     return [...begun, ...found].map(({ food }) => ({ food, start }));
   });
   return distinctBy(completions, ({ food }) => food.id).slice(0, SUGGESTION_COUNT);
+}
+
+/** The foods that `completionsOf` chooses among, in no order. */
+export function foodsBegunIn<F extends NamedFood>(text: string, foods: readonly F[]): F[] {
+  const starts = endingsOf(text).map(({ typed }) => wordStartOf(typed));
+  return foods.filter((food) => starts.some((start) => start.test(spellingsOf(food))));
+}
+
+/** The last word, the last two and so on, longest first. None once the last word is finished. */
+function endingsOf(text: string): { start: number; typed: string }[] {
+  if (!ENDS_IN_A_LETTER.test(text)) return [];
+  return [...text.matchAll(WORD)]
+    .slice(-LONGEST_NAME_WORDS)
+    .map(({ index: start }) => ({ start, typed: folded(text.slice(start)) }));
 }
 
 /** A past meal counts for more the more it is like this one. */

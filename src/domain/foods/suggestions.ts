@@ -1,6 +1,8 @@
 import { distinctBy } from '../collections';
 import type { Food } from '../food';
 import type { MealInput } from '../meal';
+import type { KnownFood } from '../parser/parseMeal';
+import { spellingOffer } from '../parser/spellingOffer';
 import { completionsOf, likelyFoods, SUGGESTION_COUNT } from './likelyFoods';
 import type { EatenFood, Eating } from './ranking';
 
@@ -11,10 +13,13 @@ export interface TextRange {
   end: number;
 }
 
+/** One more food, unless it replaces or corrects something. */
 export interface Suggestion {
   name: string;
-  /** The half-typed words that it takes the place of. Without them, it is one more food. */
+  /** The half-typed words that it takes the place of. */
   replaces?: TextRange;
+  /** The misspelt chip that it takes the place of. */
+  corrects?: string;
 }
 
 export interface Writing extends Pick<MealInput, 'text' | 'slot' | 'foods' | 'removedFoods'> {
@@ -22,8 +27,12 @@ export interface Writing extends Pick<MealInput, 'text' | 'slot' | 'foods' | 're
   cursor: number | undefined;
 }
 
-/** The editor's chips: completions of a half-typed word, and otherwise the likeliest next foods. */
-export function suggestionsFor(writing: Writing, eating: Eating): Suggestion[] {
+/** The editor's chips: completions of a half-typed word, or else corrections and likely next foods. */
+export function suggestionsFor(
+  writing: Writing,
+  eating: Eating,
+  known: readonly KnownFood[],
+): Suggestion[] {
   const { text, slot, cursor = 0 } = writing;
   const chosen = eating.foods.filter(({ name }) => writing.foods.some((own) => own.name === name));
   const occasion = { slot, chosenIds: chosen.map((food) => food.id) };
@@ -38,7 +47,16 @@ export function suggestionsFor(writing: Writing, eating: Eating): Suggestion[] {
 
   const foods = withoutRefused(eating.foods, writing);
   const additions = likelyFoods({ ...eating, foods }, occasion).map(({ name }) => ({ name }));
-  return distinctBy([...completions, ...additions], ({ name }) => name).slice(0, SUGGESTION_COUNT);
+  const all = [...completions, ...correctionsOf(writing, known), ...additions];
+  return distinctBy(all, ({ name }) => name).slice(0, SUGGESTION_COUNT);
+}
+
+/** A near miss is only ever offered: beet is not beef. */
+function correctionsOf({ foods }: Writing, known: readonly KnownFood[]): Suggestion[] {
+  return foods.flatMap(({ name: corrects }) => {
+    const name = spellingOffer(corrects, known);
+    return name === undefined ? [] : { name, corrects };
+  });
 }
 
 /** Neither a removed chip nor the butter of "no butter" is offered back. */

@@ -24,11 +24,13 @@ export function folded(text: string): string {
   );
 }
 
+export type NamedFood = Pick<EatenFood, 'name' | 'aliases'>;
+
 // The editor asks about the same foods on every keystroke.
-const spellingsByFood = new WeakMap<EatenFood, string>();
+const spellingsByFood = new WeakMap<NamedFood, string>();
 
 /** A food's name and aliases, one a line, and each closed up too: "icecream", "김치찌개". */
-export function spellingsOf(food: EatenFood): string {
+export function spellingsOf(food: NamedFood): string {
   let lines = spellingsByFood.get(food);
   if (lines === undefined) {
     const names = [food.name, ...food.aliases].map(folded);

@@ -1,4 +1,4 @@
-import { withFood, withText } from '../draft/draftFoods';
+import { withFood, withFoodRenamed, withText } from '../draft/draftFoods';
 import type { MealDraft } from '../draft/mealDraft';
 import type { KnownFood } from '../parser/parseMeal';
 import type { Suggestion, TextRange } from './suggestions';
@@ -6,12 +6,14 @@ import type { Suggestion, TextRange } from './suggestions';
 const OPEN_ENDING =
   /(?:[,.;:!?+&]|\b(?:and|with|on|in|of|plus|an?|some)|\bw\/|[랑와과에]|하고|그리고)$/i;
 
-/** The draft after a tap on a suggestion, which is written into its text. */
+/** The draft after a tap on a suggestion. All but a correction are written into its text. */
 export function withSuggestion(
   draft: MealDraft,
-  { name, replaces }: Suggestion,
+  { name, replaces, corrects }: Suggestion,
   known: readonly KnownFood[],
 ): MealDraft {
+  if (corrects) return withFoodRenamed(draft, corrects, name);
+
   const wanting = { ...draft, removedFoods: draft.removedFoods.filter((other) => other !== name) };
   // The sentence decides whether a completed food was eaten: "no bu" becomes "no butter".
   if (replaces) return withText(wanting, completed(draft.text, replaces, name), known);

@@ -1,8 +1,9 @@
 import { addMeal, addMovement, refuseInserts } from '@test/aDiary';
 import { aPhone } from '@test/aPhone';
-import { MEAL_TEXT, pickTime } from '@test/editorSteps';
-import { control, openApp, settle, tap, type } from '@test/screens';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { foodChips, MEAL_TEXT, pickTime } from '@test/editorSteps';
+import { control, openApp, settle, tap, type, wait } from '@test/screens';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { readMeal, readMealPage } from '@/diary/meals/readMeals';
 
 const savedMeals = ({ diary }) => readMealPage(diary, undefined);
@@ -113,6 +114,73 @@ describe('a new meal', () => {
 
     expect(phone.services.feedback.confirm).not.toHaveBeenCalled();
     expect(screen.queryByLabelText(MEAL_TEXT)).toBeNull();
+  });
+});
+
+describe('a meal and a movement in the same minute', () => {
+  const TEN_SECONDS = 10_000;
+
+  it('are paired when the movement is tapped just after Save', async () => {
+    const phone = await startMeal('soup');
+    await tap('Save');
+    await tap(/^Stool/);
+    await wait(phone, TEN_SECONDS);
+    await tap(/^Type 6/);
+
+    expect(savedMeals(phone)[0].follower).toMatchObject({ bristol: 6 });
+  });
+
+  it('keep their order when a new meal is given that minute', async () => {
+    const phone = await aPhone({ now: '2026-03-10 21:00' });
+    phone.clock.advance(TEN_SECONDS);
+    addMovement(phone.diary, '2026-03-10 21:00', 6, phone.diary.now());
+    phone.clock.advance(TEN_SECONDS);
+    await openApp(phone, '/meal/new?text=soup');
+    await pickTime('2026-03-10 21:00');
+    await tap('Save');
+
+    expect(savedMeals(phone)).toMatchObject([{ follower: undefined }]);
+  });
+
+  it('keep their order when a saved meal’s time is changed and changed back', async () => {
+    const phone = await aPhone({ now: '2026-03-10 21:00' });
+    const eatenAt = phone.clock.now() + TEN_SECONDS;
+    await openApp(phone, `/meal/${addMeal(phone.diary, '2026-03-10 21:00', 'soup', { eatenAt })}`);
+    await pickTime('2026-03-10 20:00');
+    await pickTime('2026-03-10 21:00');
+    await tap('Save');
+
+    expect(savedMeals(phone)).toMatchObject([{ eatenAt }]);
+  });
+});
+
+describe('a meal begun by a link', () => {
+  it('asks before its words are left behind', async () => {
+    const phone = await aPhone();
+    phone.services.feedback.confirm.mockResolvedValue(false);
+    await openApp(phone, '/meal/new?text=soup');
+    await tap('Close');
+
+    expect(screen.getByLabelText(MEAL_TEXT)).toHaveDisplayValue('soup');
+  });
+
+  it('takes the words of a second link too', async () => {
+    await openApp(await aPhone(), '/meal/new?text=soup');
+    await act(async () => router.navigate('/meal/new?text=toast'));
+
+    expect(foodChips()).toEqual(['soup', 'toast']);
+  });
+
+  it('says so when its day is no date', async () => {
+    await openApp(await aPhone(), '/meal/new?day=2026-02-30');
+
+    expect(screen.getByText(/date couldn’t be read/)).toBeOnTheScreen();
+  });
+
+  it('starts at "Now" when its day is today', async () => {
+    await openApp(await aPhone({ now: '2026-03-10 21:00' }), '/meal/new?day=2026-03-10');
+
+    expect(control('Now')).toBeChecked();
   });
 });
 

@@ -5,17 +5,17 @@ import { View } from 'react-native';
 import {
   ownName,
   parsedAgain,
-  withFood,
   withFoodRenamed,
   withoutFood,
+  withTypedFoods,
 } from '@/domain/draft/draftFoods';
 import { Chip } from '@/shared/atoms/Chip';
 import { ChipCloud } from '@/shared/atoms/ChipGroups';
 import { FoodNameSheet } from '@/shared/components/fields/FoodNameSheet';
-import { GroupHeading } from '@/shared/components/page/GroupHeading';
+import { useIsShortScreen } from '@/shared/hooks/useIsShortScreen';
 import type { MealForm } from '../hooks/useMealForm';
+import { ChipsHeading } from './ChipsHeading';
 import { FoodChip } from './FoodChip';
-import { SpellingOffers } from './SpellingOffers';
 
 interface ChosenFoodsProps {
   form: MealForm;
@@ -26,16 +26,15 @@ export function ChosenFoods({ form }: ChosenFoodsProps): ReactElement {
   const { edit, knownFoods } = form;
   const [isAdding, setIsAdding] = useState(false);
   const [renaming, setRenaming] = useState<string>();
+  const isShort = useIsShortScreen();
+  const parse = {
+    label: t('editor.foods.parse'),
+    onPress: () => edit((draft) => parsedAgain(draft, knownFoods)),
+  };
 
   return (
     <View>
-      <GroupHeading
-        title={t('editor.foods.title')}
-        action={{
-          label: t('editor.foods.parse'),
-          onPress: () => edit((draft) => parsedAgain(draft, knownFoods)),
-        }}
-      />
+      <ChipsHeading title={t('editor.foods.title')} action={parse} />
       <ChipCloud>
         {form.draft.foods.map(({ name }, position) => (
           // Keyed by position, so the chip of the word being typed does not fade in at each letter.
@@ -52,7 +51,7 @@ export function ChosenFoods({ form }: ChosenFoodsProps): ReactElement {
           label={t('editor.foods.addLabel')}
           onPress={() => setIsAdding(true)}
         />
-        <SpellingOffers form={form} />
+        {isShort && <Chip icon="refresh" text={parse.label} onPress={parse.onPress} />}
       </ChipCloud>
 
       {isAdding && (
@@ -60,11 +59,7 @@ export function ChosenFoods({ form }: ChosenFoodsProps): ReactElement {
           <FoodNameSheet
             title={t('editor.foods.addLabel')}
             name=""
-            onDone={(typed) =>
-              edit((draft) =>
-                withFood(draft, { name: ownName(typed, knownFoods), source: 'manual' }),
-              )
-            }
+            onDone={(typed) => edit((draft) => withTypedFoods(draft, typed, knownFoods))}
             onClose={() => setIsAdding(false)}
           />
         </Portal>

@@ -1,10 +1,14 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { withText } from '@/domain/draft/draftFoods';
-import { TextField } from '@/shared/atoms/TextField';
+import { Keyboard } from 'react-native';
+import { readUsualMeals } from '@/diary/meals/readUsualMeals';
+import { statusOf } from '@/domain/meal';
 import { PageScroll, type PageScrollHandle } from '@/shared/components/page/PageScroll';
 import { PushedPage } from '@/shared/components/page/PushedPage';
 import { SaveButtons } from '@/shared/components/page/SaveButtons';
+import { useDiaryQuery } from '@/shared/hooks/useDiaryQuery';
+import { useIsShortScreen } from '@/shared/hooks/useIsShortScreen';
+import { useLinkedWords } from '../hooks/useLinkedWords';
 import { useMealForm, type MealToEdit } from '../hooks/useMealForm';
 import { FoodSuggestions } from '../suggestions/FoodSuggestions';
 import { LogAgainButton } from '../suggestions/LogAgainButton';
@@ -12,20 +16,32 @@ import { UsualMeals } from '../suggestions/UsualMeals';
 import { ChosenFoods } from './ChosenFoods';
 import { DrinkAndPlace } from './DrinkAndPlace';
 import { MealPhotos } from './MealPhotos';
+import { MealText } from './MealText';
 import { TimeAndSlot } from './TimeAndSlot';
 
 export function MealEditor(meal: MealToEdit): ReactElement {
   const { t } = useTranslation();
   const { id, saved } = meal;
   const form = useMealForm(meal);
+  const isShort = useIsShortScreen();
   const page = useRef<PageScrollHandle>(null);
-  const textError = form.errors.text;
-  const isToDescribe = saved?.status === 'toDescribe';
-  const photos = <MealPhotos id={id} saved={saved} form={form} />;
+  useLinkedWords(form);
 
+  // A refused Save must show its reason, wherever the page is scrolled to.
+  const { text: textError, moment: timeError } = form.errors;
   useEffect(() => {
     if (textError) page.current?.scrollToTop();
   }, [textError]);
+  useEffect(() => {
+    if (timeError?.message) Keyboard.dismiss();
+  }, [timeError?.message]);
+
+  const { text, foods, slot } = form.settled;
+  const usual = useDiaryQuery(readUsualMeals, slot);
+  const offersUsual = !saved && usual.length > 0 && statusOf(text, foods.length) === 'toDescribe';
+  const isToDescribe = saved?.status === 'toDescribe';
+  const photos = <MealPhotos id={id} saved={saved} form={form} />;
+  const suggestions = <FoodSuggestions form={form} />;
 
   return (
     <PushedPage
@@ -35,20 +51,13 @@ export function MealEditor(meal: MealToEdit): ReactElement {
       footer={<SaveButtons onSave={form.save} onDelete={saved && form.remove} />}
     >
       <PageScroll ref={page}>
-        <TextField
-          multiline
-          autoFocus={!saved || isToDescribe}
-          label={t('editor.text')}
-          placeholder={t('editor.text')}
-          value={form.draft.text}
-          error={textError?.message}
-          onChangeText={(text) => form.edit((draft) => withText(draft, text, form.knownFoods))}
-        />
+        <MealText form={form} autoFocus={!saved || isToDescribe} />
+        {/* On a short screen, a second row of foods would push these under the keyboard. */}
+        {isShort && suggestions}
         {isToDescribe && photos}
-        <ChosenFoods form={form} />
-        <FoodSuggestions form={form} />
-        {!saved && <UsualMeals form={form} />}
-        <TimeAndSlot form={form} isNew={!saved} />
+        {offersUsual ? <UsualMeals form={form} usual={usual} /> : <ChosenFoods form={form} />}
+        {!isShort && suggestions}
+        <TimeAndSlot form={form} saved={saved} />
         {!isToDescribe && photos}
         <DrinkAndPlace form={form} saved={saved} />
       </PageScroll>

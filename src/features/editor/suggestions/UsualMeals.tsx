@@ -1,24 +1,22 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { readUsualMeals } from '@/diary/meals/readUsualMeals';
+import type { RepeatedMeal } from '@/diary/meals/readUsualMeals';
 import { withMealAgain } from '@/domain/draft/mealDraft';
-import { statusOf, type Meal } from '@/domain/meal';
+import type { Meal } from '@/domain/meal';
 import { ChipStrip } from '@/shared/atoms/ChipGroups';
-import { GroupHeading } from '@/shared/components/page/GroupHeading';
-import { useDiaryQuery } from '@/shared/hooks/useDiaryQuery';
+import { ChipsHeading } from '../components/ChipsHeading';
 import type { MealForm } from '../hooks/useMealForm';
 import { UsualMealCard } from './UsualMealCard';
 
 interface UsualMealsProps {
   form: MealForm;
+  usual: RepeatedMeal[];
 }
 
-/** Whole meals to log again, until something has been written. */
-export function UsualMeals({ form }: UsualMealsProps): ReactNode {
+/** Whole meals to log again. They stand where the foods will, so as to be above the keyboard. */
+export function UsualMeals({ form, usual }: UsualMealsProps): ReactElement {
   const { t } = useTranslation();
-  const { text, foods, slot } = form.settled;
-  const usual = useDiaryQuery(readUsualMeals, slot);
 
   function handleFill(meal: Meal): void {
     form.edit((draft) => withMealAgain(draft, meal));
@@ -29,11 +27,10 @@ export function UsualMeals({ form }: UsualMealsProps): ReactNode {
     await form.save();
   }
 
-  if (usual.length === 0 || statusOf(text, foods.length) === 'complete') return null;
   return (
     <View>
-      <GroupHeading title={t('suggestions.again.title')} />
-      <ChipStrip key={slot}>
+      <ChipsHeading title={t('suggestions.again.title')} />
+      <ChipStrip key={form.settled.slot}>
         {usual.map(({ meal, count }) => (
           <UsualMealCard
             key={meal.id}

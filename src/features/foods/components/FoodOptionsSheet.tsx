@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LoggedFood } from '@/diary/foods/loggedFoods';
+import { isInADrinkEntry, type LoggedFood } from '@/diary/foods/loggedFoods';
 import { setFoodHidden } from '@/diary/foods/writeFoods';
 import { changeSettings } from '@/diary/settings';
 import { isDrinkFood } from '@/domain/parser/foodName';
@@ -8,6 +8,7 @@ import { RowCard } from '@/shared/atoms/Card';
 import { MenuRow } from '@/shared/components/rows/MenuRow';
 import { SwitchRow } from '@/shared/components/rows/SwitchRow';
 import { Sheet } from '@/shared/components/sheet/Sheet';
+import { useDiaryQuery } from '@/shared/hooks/useDiaryQuery';
 import { useDiaryWrite } from '@/shared/hooks/useDiaryWrite';
 import { useSettings } from '@/shared/store/ambient';
 import { OtherNames } from './OtherNames';
@@ -28,7 +29,8 @@ export function FoodOptionsSheet({
   const { t } = useTranslation();
   const write = useDiaryWrite();
   const isFavourite = useSettings().favoriteDrinkFoodId === food.id;
-  const isDrink = isFavourite || food.drinkCount > 0 || isDrinkFood(food.name);
+  const wasDrunk = useDiaryQuery(isInADrinkEntry, food.id);
+  const isDrink = isFavourite || wasDrunk || isDrinkFood(food.name);
 
   return (
     <Sheet title={food.name} onClose={onClose}>

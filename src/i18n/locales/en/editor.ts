@@ -4,6 +4,7 @@ export const editor = {
   text: 'What did you eat or drink?',
   blank: 'Write what you had, or add a photo.',
   tooLong: 'A meal can hold 2,000 characters. Shorten it, or split it in two.',
+  badDay: 'The link’s date couldn’t be read. Check the time before you save.',
   foods: {
     title: 'Foods',
     parse: 'Parse',
@@ -12,8 +13,6 @@ export const editor = {
     rename: 'Rename {{name}}',
     renameTitle: 'Rename in this meal',
     remove: 'Remove {{name}}',
-    didYouMean: '{{typed}} → {{offered}}?',
-    didYouMeanLabel: 'Change {{typed}} to {{offered}}',
   },
   slot: 'Meal',
   drink: 'Just a drink',

@@ -1,4 +1,5 @@
 export const suggestions = {
+  title: 'Suggestions',
   inSlot: {
     breakfast: 'Often at breakfast',
     lunch: 'Often at lunch',
@@ -7,8 +8,11 @@ export const suggestions = {
   },
   more: 'Anything else?',
   completions: 'From your foods',
+  corrections: 'Did you mean',
   add: 'Add {{name}}',
   complete: 'Complete to {{name}}',
+  correct: 'Change {{typed}} to {{name}}',
+  noneYet: 'Your usual foods will show here',
   none: 'Nothing more to suggest',
   again: {
     title: 'Log again',

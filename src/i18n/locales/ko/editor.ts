@@ -6,6 +6,7 @@ export const editor: typeof english = {
   text: '무엇을 드셨나요?',
   blank: '먹은 것을 적거나 사진을 추가해 주세요.',
   tooLong: '한 식사에는 2,000자까지 적을 수 있어요. 줄이거나 둘로 나눠 주세요.',
+  badDay: '링크의 날짜를 읽지 못했어요. 저장하기 전에 시간을 확인해 주세요.',
   foods: {
     title: '음식',
     parse: '다시 찾기',
@@ -14,8 +15,6 @@ export const editor: typeof english = {
     rename: '{{name}} 이름 바꾸기',
     renameTitle: '이 식사에서 이름 바꾸기',
     remove: '{{name}} 빼기',
-    didYouMean: '{{typed}} → {{offered}}?',
-    didYouMeanLabel: '{{typed}} 대신 {{offered}} 쓰기',
   },
   slot: '끼니',
   drink: '음료만 마심',
