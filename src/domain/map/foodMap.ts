@@ -1,4 +1,4 @@
-import { bandOf, countInBand, countTypes, type TypeCounts } from '../bristol';
+import { countInBand, countTypes, type TypeCounts } from '../bristol';
 import { followerOf, type Follower } from '../follower';
 import type { Food } from '../food';
 import type { Instant } from '../time';
@@ -17,21 +17,26 @@ export const CHART_MINIMUM = 5;
 /** All that the map needs to know of a meal. */
 export interface MapMeal {
   eatenAt: Instant;
-  foodIds: readonly string[];
+  foodIds: string[];
 }
 
+export type MapMovement = Pick<Follower, 'at' | 'bristol'>;
+
 export interface FollowedMeal extends MapMeal {
-  follower: Follower;
+  follower: MapMovement;
 }
 
 /** What a food's badge says: its verdict, or why it has none. */
 export type Standing = Verdict | 'generic' | 'tooFewMeals';
 
-export interface FoodStat extends Tally {
+interface FollowerCounts extends Tally {
+  hard: number;
+  typeCounts: TypeCounts;
+}
+
+export interface FoodStat extends FollowerCounts {
   food: Food;
   meals: FollowedMeal[];
-  typeCounts: TypeCounts;
-  hard: number;
   standing: Standing;
   /** Present exactly when the standing is "often loose". */
   evidence: Evidence | undefined;
@@ -39,7 +44,7 @@ export interface FoodStat extends Tally {
 }
 
 export interface FoodMap {
-  overall: Tally & { hard: number };
+  overall: FollowerCounts;
   /** Every food by its id, also those that nothing has followed yet. */
   stats: Map<string, FoodStat>;
 }
@@ -48,10 +53,10 @@ export interface FoodMap {
 export function buildFoodMap(
   foods: readonly Food[],
   meals: readonly MapMeal[],
-  movements: readonly Follower[],
+  movements: readonly MapMovement[],
 ): FoodMap {
   const mealsByFood = new Map<string, FollowedMeal[]>(foods.map((food) => [food.id, []]));
-  const followers: Follower[] = [];
+  const followers: MapMovement[] = [];
   for (const { eatenAt, foodIds } of meals) {
     const follower = followerOf({ eatenAt }, movements);
     if (!follower) continue;
@@ -60,8 +65,7 @@ export function buildFoodMap(
     for (const id of foodIds) mealsByFood.get(id)?.push(meal);
   }
 
-  const hard = followers.filter((follower) => bandOf(follower.bristol) === 'hard').length;
-  const overall = { ...tally(followers), hard };
+  const overall = countFollowers(followers);
   const stats = foods.map((food) => statOf(food, mealsByFood.get(food.id) ?? [], overall));
   return { overall, stats: new Map(stats.map((stat) => [stat.food.id, stat])) };
 }
@@ -84,16 +88,13 @@ function groupOf({ standing, evidence }: FoodStat): number {
 
 function statOf(food: Food, meals: FollowedMeal[], overall: Tally): FoodStat {
   const followers = meals.map((meal) => meal.follower);
-  const typeCounts = countTypes(followers.map((follower) => follower.bristol));
-  const own = tally(followers);
-  const distinct = tally([...new Set(followers)]);
+  const own = countFollowers(followers);
+  const distinct = countFollowers([...new Set(followers)]);
   const standing = standingOf(food, own, overall);
   return {
     ...own,
     food,
     meals,
-    typeCounts,
-    hard: countInBand(typeCounts, 'hard'),
     standing,
     evidence: standing === 'oftenLoose' ? evidenceOf(distinct, overall) : undefined,
     extra: extraLoose(distinct, overall),
@@ -105,7 +106,12 @@ function standingOf(food: Food, own: Tally, overall: Tally): Standing {
   return own.followed < LIST_MINIMUM ? 'tooFewMeals' : verdictOf(own, overall);
 }
 
-function tally(followers: readonly Follower[]): Tally {
-  const loose = followers.filter((follower) => bandOf(follower.bristol) === 'loose');
-  return { followed: followers.length, loose: loose.length };
+function countFollowers(followers: readonly MapMovement[]): FollowerCounts {
+  const typeCounts = countTypes(followers.map((follower) => follower.bristol));
+  return {
+    typeCounts,
+    followed: followers.length,
+    loose: countInBand(typeCounts, 'loose'),
+    hard: countInBand(typeCounts, 'hard'),
+  };
 }

@@ -74,7 +74,7 @@ it('reads nothing for the map while its tab is out of view', async () => {
   const phone = await openMap([['rice', [4, 4, 4]]]);
   await tap('Settings');
   const select = jest.spyOn(phone.diary.db, 'select');
-  const mapReads = () => select.mock.calls.filter(([fields]) => fields?.foodIds).length;
+  const mapReads = () => select.mock.calls.filter(([fields]) => fields?.mealRows).length;
 
   await act(async () => addMovement(phone.diary, '2026-03-10 09:00', 6));
   expect(mapReads()).toBe(0);
