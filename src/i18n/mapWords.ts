@@ -1,5 +1,12 @@
 import type { TFunction } from 'i18next';
 import type { FoodStat } from '@/domain/map/foodMap';
+import type { Tally } from '@/domain/map/verdict';
+import { percentWords } from './percentWords';
+
+/** "72%" */
+export function loosePercent({ loose, followed }: Tally): string {
+  return percentWords(loose, followed);
+}
 
 /** "13 of 18 loose · consistent · 1 hard": what always goes with a verdict. */
 export function countsLine(

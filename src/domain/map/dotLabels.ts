@@ -1,8 +1,16 @@
+import { groupedBy } from '../collections';
+import type { FoodStat } from './foodMap';
 import { DOT_RADIUS, type FoodDot, type PlotSize } from './scatter';
 
 const LABEL_HEIGHT = 16;
 const WIDEST_LABEL = 120;
 const GAP = DOT_RADIUS + 3;
+
+/** Beside a dot, where another's label would be read as its own. */
+const ELBOW_ROOM = DOT_RADIUS + 12;
+
+/** For "+12" after a name. */
+const OTHERS_WIDTH = 22;
 
 /** At 12 points. A name that turns out wider than its box is cut, so labels still never overlap. */
 const LETTER_WIDTH = { en: 7, ko: 12 };
@@ -15,25 +23,27 @@ export interface Box {
 }
 
 export interface DotLabel {
-  dot: FoodDot;
+  /** Foods with the same counts lie on one spot. The label names the first. */
+  stats: FoodStat[];
   box: Box;
   align: 'left' | 'center' | 'right';
 }
 
 /**
- * Gives each dot in turn the first place beside it that touches no dot and no other label.
- * A dot with no such place gets no label.
+ * Gives each spot in turn the first place beside it that touches no dot and no other label.
+ * A spot with no such place gets no label.
  */
 export function labelDots(dots: readonly FoodDot[], plot: PlotSize): DotLabel[] {
-  const taken = dots.map(boxOfDot);
+  const spots = [...groupedBy(dots, ({ x, y }) => `${x} ${y}`).values()];
   const labels: DotLabel[] = [];
-  for (const dot of dots) {
-    const label = placesBeside(dot).find(
-      ({ box }) => isInside(box, plot) && !taken.some((other) => doOverlap(box, other)),
-    );
-    if (!label) continue;
-    labels.push(label);
-    taken.push(label.box);
+  const rooms = spots.map(([dot]) => roomOf(dot));
+  for (const [index, spot] of spots.entries()) {
+    const isFree = ({ box }: DotLabel): boolean =>
+      isInside(box, plot) &&
+      !rooms.some((room) => room !== rooms[index] && doOverlap(box, room)) &&
+      !labels.some((other) => doOverlap(box, other.box));
+    const label = placesBeside(spot).find(isFree);
+    if (label) labels.push(label);
   }
   return labels;
 }
@@ -47,12 +57,13 @@ export function doOverlap(a: Box, b: Box): boolean {
   );
 }
 
-function placesBeside(dot: FoodDot): DotLabel[] {
-  const { x, y } = dot;
-  const { name, locale } = dot.stat.food;
-  const width = Math.min(WIDEST_LABEL, (name.length + 0.5) * LETTER_WIDTH[locale]);
+function placesBeside(spot: readonly FoodDot[]): DotLabel[] {
+  const [{ x, y, stat }] = spot;
+  const { name, locale } = stat.food;
+  const nameWidth = Math.min(WIDEST_LABEL, (name.length + 0.5) * LETTER_WIDTH[locale]);
+  const width = nameWidth + (spot.length > 1 ? OTHERS_WIDTH : 0);
   const place = (left: number, top: number, align: DotLabel['align']): DotLabel => ({
-    dot,
+    stats: spot.map((dot) => dot.stat),
     align,
     box: { left, top, width, height: LABEL_HEIGHT },
   });
@@ -65,11 +76,11 @@ function placesBeside(dot: FoodDot): DotLabel[] {
   ];
 }
 
-function boxOfDot({ x, y }: FoodDot): Box {
+function roomOf({ x, y }: FoodDot): Box {
   return {
-    left: x - DOT_RADIUS,
+    left: x - ELBOW_ROOM,
     top: y - DOT_RADIUS,
-    width: 2 * DOT_RADIUS,
+    width: 2 * ELBOW_ROOM,
     height: 2 * DOT_RADIUS,
   };
 }

@@ -43,6 +43,15 @@ export function usualDelay({ meals, standing }: FoodStat): number | undefined {
   return (delays[Math.floor(middle)] + delays[Math.ceil(middle)]) / 2;
 }
 
+/**
+ * Whether the badge would mislead by itself: "often loose" blames innocent foods, and no verdict
+ * speaks of hard stools.
+ */
+export function needsCounts({ standing, hard, followed }: FoodStat): boolean {
+  if (standing === 'noClearPattern') return hard >= followed / 2;
+  return standing === 'oftenLoose' || standing === 'fineSoFar';
+}
+
 function wasLoose({ follower }: FollowedMeal): boolean {
   return bandOf(follower.bristol) === 'loose';
 }

@@ -22,6 +22,18 @@ it('labels a dot at the right edge on its left', () => {
   expect(labelDots(dots, PLOT)).toMatchObject([{ align: 'right' }]);
 });
 
+it('gives one label to foods that lie on the same spot', () => {
+  const stats = [aStat('bacon', 2, 8), aStat('pancake', 2, 8)];
+
+  expect(labelDots(scatterOf(stats, PLOT).dots, PLOT)).toMatchObject([{ stats }]);
+});
+
+it('puts no label where it could be read as that of the next dot', () => {
+  const { dots } = scatterOf([aStat('rice', 2, 8), aStat('pea', 4, 8)], PLOT);
+
+  expect(labelDots(dots, PLOT)[0].align).toBe('right');
+});
+
 it('offers only the dots that a finger could have meant', () => {
   const { dots } = scatterOf(
     [aStat('rice', 1, 10), aStat('pea', 2, 10), aStat('latte', 9, 10)],

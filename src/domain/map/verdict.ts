@@ -13,10 +13,6 @@ export function looseRate({ followed, loose }: Tally): number {
   return followed === 0 ? 0 : loose / followed;
 }
 
-export function loosePercent(tally: Tally): number {
-  return Math.round(100 * looseRate(tally));
-}
-
 /**
  * A food stands out when its loose rate is 0.15 (3/20) or more from the average. Both sides are
  * multiplied out to whole numbers, because floating point gets the exact ties wrong.

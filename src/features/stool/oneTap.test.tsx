@@ -205,3 +205,24 @@ describe('a link with a type', () => {
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('After a run');
   });
 });
+
+describe('the days since the last movement', () => {
+  async function afterThreeDays() {
+    const phone = await aPhone();
+    addMovement(phone.diary, '2026-03-07 08:00', 1);
+    await openApp(phone, '/stool');
+  }
+
+  it('stand over the list', async () => {
+    await afterThreeDays();
+
+    expect(screen.getByText('none yet, last one 3 days ago')).toBeOnTheScreen();
+  });
+
+  it('go with the next tap', async () => {
+    await afterThreeDays();
+    await tap('Type 2, hard');
+
+    expect(screen.queryByText(/^none yet/)).toBeNull();
+  });
+});

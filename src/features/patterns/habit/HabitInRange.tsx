@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { readHabitDays } from '@/diary/patterns/readHabitDays';
@@ -16,6 +16,7 @@ import { useDiaryQuery } from '@/shared/hooks/useDiaryQuery';
 import { useTimeWords } from '@/shared/hooks/useTimeWords';
 import { useToday } from '@/shared/store/ambient';
 import { space } from '@/shared/theme/tokens';
+import { usePatternChoices } from '../usePatternChoices';
 import { LineView } from './LineView';
 import { RingView } from './RingView';
 
@@ -29,11 +30,10 @@ interface HabitInRangeProps {
 export function HabitInRange({ logged }: HabitInRangeProps): ReactElement {
   const { t } = useTranslation();
   const words = useTimeWords();
-  const [range, setRange] = useState<HabitRange>('twoWeeks');
-  const [view, setView] = useState<(typeof VIEWS)[number]>('line');
-  const period = habitPeriod(range, useToday(), logged);
+  const [{ habitRange, habitView }, choose] = usePatternChoices();
+  const period = habitPeriod(habitRange, useToday(), logged);
   const days = useDiaryQuery(readHabitDays, period);
-  const Chart = view === 'line' ? LineView : RingView;
+  const Chart = habitView === 'line' ? LineView : RingView;
 
   const rangeName = (name: HabitRange): string =>
     name === 'all' ? t('habit.range.all') : t('habit.range.days', { days: DAYS_IN_RANGE[name] });
@@ -43,9 +43,9 @@ export function HabitInRange({ logged }: HabitInRangeProps): ReactElement {
       isSmall
       label={t('habit.view.label')}
       options={VIEWS}
-      value={view}
+      value={habitView}
       nameOf={(name) => t(`habit.view.${name}`)}
-      onChange={setView}
+      onChange={(view) => choose({ habitView: view })}
     />
   );
 
@@ -55,9 +55,9 @@ export function HabitInRange({ logged }: HabitInRangeProps): ReactElement {
         <Segments
           label={t('habit.range.label')}
           options={HABIT_RANGES}
-          value={range}
+          value={habitRange}
           nameOf={rangeName}
-          onChange={setRange}
+          onChange={(range) => choose({ habitRange: range })}
         />
       </View>
       {logged.last >= period.first ? (
@@ -67,7 +67,10 @@ export function HabitInRange({ logged }: HabitInRangeProps): ReactElement {
           icon="analytics-outline"
           title={t('habit.emptyRange.title', { days: days.length })}
           hint={t('habit.emptyRange.hint', { date: words.date(logged.last) })}
-          action={{ label: t('habit.emptyRange.action'), onPress: () => setRange('all') }}
+          action={{
+            label: t('habit.emptyRange.action'),
+            onPress: () => choose({ habitRange: 'all' }),
+          }}
         />
       )}
       <HealthRows period={period} />

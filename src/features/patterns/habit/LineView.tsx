@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import { habitFigures, type HabitDay } from '@/domain/habit/habitDays';
 import type { Day } from '@/domain/time';
 import { Card } from '@/shared/atoms/Card';
+import { Text } from '@/shared/atoms/Text';
 import { LeadFigure } from '@/shared/components/page/LeadFigure';
+import { useToday } from '@/shared/store/ambient';
 import { LineChart } from './LineChart';
 import { TouchedDay } from './TouchedDay';
 
@@ -18,6 +20,9 @@ export function LineView({ days, viewSwitch }: LineViewProps): ReactElement {
   const [touchedDay, setTouchedDay] = useState<Day>();
   const touched = days.find(({ day }) => day === touchedDay);
   const { dayCount, loggedDayCount, perLoggedDay } = habitFigures(days);
+  const today = useToday();
+  // Today is not over, and counting it would add a day after every breakfast.
+  const { loggedDaysWithNone } = habitFigures(days.filter(({ day }) => day < today));
 
   return (
     <View>
@@ -29,6 +34,9 @@ export function LineView({ days, viewSwitch }: LineViewProps): ReactElement {
         >
           {viewSwitch}
         </LeadFigure>
+        {loggedDaysWithNone > 0 && (
+          <Text size="caption">{t('habit.daysWithNone', { count: loggedDaysWithNone })}</Text>
+        )}
         <LineChart days={days} touched={touched} onTouch={setTouchedDay} />
       </Card>
       {touched && <TouchedDay days={days} touched={touched} onStep={setTouchedDay} />}

@@ -56,6 +56,23 @@ it.each([
   expect(screen.getByText(caption)).toBeOnTheScreen();
 });
 
+it('keeps its range after a look at the Map', async () => {
+  await openHabit(await aPhoneInUse());
+  await tap('30 d');
+  await tap('Map');
+  await tap('Habit');
+
+  expect(screen.getByText('4 of 30 days logged')).toBeOnTheScreen();
+});
+
+it('counts the days that ended with meals and no movement', async () => {
+  const phone = await aPhone();
+  for (const day of ['07', '09', '10']) addMeal(phone.diary, `2026-03-${day} 08:00`, 'toast');
+  await openHabit(phone);
+
+  expect(screen.getByText('2 days had meals and no movement.')).toBeOnTheScreen();
+});
+
 it('says how long a column is once days no longer fit', async () => {
   await openHabit(await aPhoneInUse());
   await tap('All');

@@ -1,12 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FoodStat } from '@/domain/map/foodMap';
-import { countsLine } from '@/i18n/mapWords';
 import { RowCard } from '@/shared/atoms/Card';
-import { Touchable } from '@/shared/atoms/Touchable';
-import { StandingBadge } from '@/shared/components/map/StandingBadge';
-import { RowLayout } from '@/shared/components/rows/RowLayout';
-import { spokenRow } from '@/shared/components/rows/spokenRow';
+import { FoodStandingRow } from '@/shared/components/map/FoodStandingRow';
 import { Sheet } from '@/shared/components/sheet/Sheet';
 
 interface FoodChoiceSheetProps {
@@ -22,15 +18,7 @@ export function FoodChoiceSheet({ stats, onChoose, onClose }: FoodChoiceSheetPro
     <Sheet title={t('map.chart.choose')} onClose={onClose}>
       <RowCard>
         {stats.map((stat) => (
-          <Touchable
-            key={stat.food.id}
-            label={spokenRow(stat.food.name, countsLine(t, stat))}
-            onPress={() => onChoose(stat)}
-          >
-            <RowLayout title={stat.food.name} detail={countsLine(t, stat)}>
-              <StandingBadge stat={stat} />
-            </RowLayout>
-          </Touchable>
+          <FoodStandingRow key={stat.food.id} stat={stat} onPress={() => onChoose(stat)} />
         ))}
       </RowCard>
     </Sheet>

@@ -4,11 +4,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { labelDots } from '@/domain/map/dotLabels';
 import type { FoodStat } from '@/domain/map/foodMap';
 import { dotsUnder, scatterOf } from '@/domain/map/scatter';
-import { loosePercent, type Tally } from '@/domain/map/verdict';
+import type { Tally } from '@/domain/map/verdict';
+import { loosePercent } from '@/i18n/mapWords';
 import { Text } from '@/shared/atoms/Text';
 import { GUTTER, space, TOUCH_SIZE } from '@/shared/theme/tokens';
 import { PLOT_MARGIN, ScatterAxes } from './ScatterAxes';
 import { ScatterDot } from './ScatterDot';
+import { ScatterLabel } from './ScatterLabel';
+import { DotLegend } from './StandingDot';
 
 const PLOT_HEIGHT = 320;
 
@@ -45,28 +48,21 @@ export function FoodScatter({ stats, overall, onTouch }: FoodScatterProps): Reac
           onPress={() => onTouch(dotsUnder(dot, dots, TOUCH_SIZE).map(({ stat }) => stat))}
         />
       ))}
-      <View aria-hidden style={styles.labels}>
-        {labelDots(dots, plot).map(({ dot, box, align }) => (
-          <Text
-            key={dot.stat.food.id}
-            size="small"
-            allowFontScaling={false}
-            numberOfLines={1}
-            style={[styles.label, box, { textAlign: align }]}
-          >
-            {dot.stat.food.name}
-          </Text>
-        ))}
-      </View>
+      {labelDots(dots, plot).map((label) => (
+        <ScatterLabel
+          key={label.stats[0].food.id}
+          label={label}
+          onPress={() => onTouch(label.stats)}
+        />
+      ))}
       <Text size="small" tone="muted" style={styles.caption}>
         {t('map.chart.axes')}
       </Text>
+      <DotLegend />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  labels: { position: 'absolute', ...PLOT_MARGIN, pointerEvents: 'none' },
-  label: { position: 'absolute' },
-  caption: { paddingTop: space.xs, textAlign: 'center' },
+  caption: { paddingTop: space.xs, paddingBottom: space.sm, textAlign: 'center' },
 });

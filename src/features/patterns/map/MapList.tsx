@@ -1,17 +1,20 @@
-import { useState, type ReactElement } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
-import { listedFoods, type FoodMap } from '@/domain/map/foodMap';
+import { listedFoods, type FoodMap, type FoodStat } from '@/domain/map/foodMap';
 import { listedByHard } from '@/domain/map/mapViews';
-import { loosePercent } from '@/domain/map/verdict';
+import { percentWords } from '@/i18n/percentWords';
 import { Card, CardSlice } from '@/shared/atoms/Card';
 import { Chip } from '@/shared/atoms/Chip';
 import { Footnote } from '@/shared/atoms/Footnote';
+import { Text } from '@/shared/atoms/Text';
 import { TypeAxis } from '@/shared/components/map/TypeAxis';
 import { LeadFigure } from '@/shared/components/page/LeadFigure';
 import { pageStyles } from '@/shared/components/page/PageScroll';
 import { themedStyles } from '@/shared/theme/themed';
 import { space } from '@/shared/theme/tokens';
+import { usePatternChoices } from '../usePatternChoices';
 import { MapGuideButton } from './MapGuide';
 import { MapRow } from './MapRow';
 
@@ -23,27 +26,33 @@ interface MapListProps {
 export function MapList({ map, viewSwitch }: MapListProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [isHardFirst, setIsHardFirst] = useState(false);
+  const [{ mapOrder }, choose] = usePatternChoices();
+  const isHardFirst = mapOrder === 'hard';
   const stats = isHardFirst ? listedByHard(map) : listedFoods(map);
-  const order = isHardFirst ? t('map.order.hard') : t('map.order.loose');
+  const order = t(`map.order.${mapOrder}`);
+  const list = useRef<SectionList<FoodStat>>(null);
+  useScrollToTop(list);
 
   const head = (
     <>
-      <Card>
+      <Card style={styles.lead}>
         <LeadFigure
           caption={t('map.average', { count: map.overall.followed })}
-          figure={`${loosePercent(map.overall)}%`}
-          unit={t('map.loose')}
+          figure={percentWords(map.overall[mapOrder], map.overall.followed)}
+          unit={t(`map.unit.${mapOrder}`)}
         >
           {viewSwitch}
         </LeadFigure>
+        <Text size="caption" tone="muted">
+          {t('map.timing')}
+        </Text>
       </Card>
       <View style={styles.controls}>
         <Chip
           icon="swap-vertical"
           text={order}
           label={t('map.order.change', { order })}
-          onPress={() => setIsHardFirst(!isHardFirst)}
+          onPress={() => choose({ mapOrder: isHardFirst ? 'loose' : 'hard' })}
         />
         <MapGuideButton />
       </View>
@@ -52,6 +61,7 @@ export function MapList({ map, viewSwitch }: MapListProps): ReactElement {
 
   return (
     <SectionList
+      ref={list}
       stickySectionHeadersEnabled
       sections={[{ data: stats }]}
       keyExtractor={(stat) => stat.food.id}
@@ -79,6 +89,7 @@ function AxisSlice(): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
+  lead: { gap: space.xs },
   behindAxis: { backgroundColor: palette.page },
   controls: {
     flexDirection: 'row',

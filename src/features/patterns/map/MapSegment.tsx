@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readFoodMap } from '@/diary/patterns/readFoodMap';
 import { listedFoods } from '@/domain/map/foodMap';
 import { Segments } from '@/shared/atoms/Segments';
 import { PageScroll } from '@/shared/components/page/PageScroll';
 import { useDiaryQuery } from '@/shared/hooks/useDiaryQuery';
+import { usePatternChoices } from '../usePatternChoices';
 import { MapChart } from './MapChart';
 import { MapList } from './MapList';
 import { MapProgress } from './MapProgress';
@@ -14,7 +15,7 @@ const VIEWS = ['list', 'chart'] as const;
 export function MapSegment(): ReactElement {
   const { t } = useTranslation();
   const map = useDiaryQuery(readFoodMap);
-  const [view, setView] = useState<(typeof VIEWS)[number]>('list');
+  const [{ mapView }, choose] = usePatternChoices();
 
   if (listedFoods(map).length === 0) {
     return (
@@ -29,12 +30,12 @@ export function MapSegment(): ReactElement {
       isSmall
       label={t('map.view.label')}
       options={VIEWS}
-      value={view}
+      value={mapView}
       nameOf={(name) => t(`map.view.${name}`)}
-      onChange={setView}
+      onChange={(view) => choose({ mapView: view })}
     />
   );
-  return view === 'list' ? (
+  return mapView === 'list' ? (
     <MapList map={map} viewSwitch={viewSwitch} />
   ) : (
     <MapChart map={map} viewSwitch={viewSwitch} />

@@ -2,7 +2,8 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg, { G, Line, Text } from 'react-native-svg';
 import type { PlotSize, Scatter } from '@/domain/map/scatter';
-import { loosePercent, looseRate, type Tally } from '@/domain/map/verdict';
+import { looseRate, type Tally } from '@/domain/map/verdict';
+import { loosePercent } from '@/i18n/mapWords';
 import { usePalette } from '@/shared/theme/themed';
 import { space, textSizes, typeface } from '@/shared/theme/tokens';
 

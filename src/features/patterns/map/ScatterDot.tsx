@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { DOT_RADIUS, type FoodDot } from '@/domain/map/scatter';
-import { loosePercent } from '@/domain/map/verdict';
-import { countsLine } from '@/i18n/mapWords';
+import { StyleSheet } from 'react-native';
+import type { FoodDot } from '@/domain/map/scatter';
+import { countsLine, loosePercent } from '@/i18n/mapWords';
 import { Touchable } from '@/shared/atoms/Touchable';
-import { VERDICT_COLOURS } from '@/shared/components/map/verdictColours';
 import { spokenRow } from '@/shared/components/rows/spokenRow';
-import { themedStyles } from '@/shared/theme/themed';
-import { radius, TOUCH_SIZE } from '@/shared/theme/tokens';
+import { TOUCH_SIZE } from '@/shared/theme/tokens';
 import { PLOT_MARGIN } from './ScatterAxes';
+import { StandingDot } from './StandingDot';
 
 interface ScatterDotProps {
   dot: FoodDot;
@@ -18,7 +16,6 @@ interface ScatterDotProps {
 
 export function ScatterDot({ dot: { stat, x, y }, onPress }: ScatterDotProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const name = t('map.chart.dot', { name: stat.food.name, percent: loosePercent(stat) });
 
   return (
@@ -27,18 +24,12 @@ export function ScatterDot({ dot: { stat, x, y }, onPress }: ScatterDotProps): R
       style={[styles.touchArea, { left: x, top: y }]}
       onPress={onPress}
     >
-      <View
-        style={[
-          styles.dot,
-          stat.evidence && styles[stat.evidence],
-          stat.standing === 'fineSoFar' && styles.fineSoFar,
-        ]}
-      />
+      <StandingDot stat={stat} />
     </Touchable>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   touchArea: {
     position: 'absolute',
     width: TOUCH_SIZE,
@@ -48,19 +39,4 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  dot: {
-    width: 2 * DOT_RADIUS,
-    height: 2 * DOT_RADIUS,
-    borderRadius: radius.pill,
-    borderWidth: 1,
-    borderColor: palette.muted,
-    backgroundColor: palette.outline,
-  },
-  consistent: { borderWidth: 0, backgroundColor: VERDICT_COLOURS.looseLine },
-  couldBeChance: {
-    borderWidth: 2,
-    borderColor: VERDICT_COLOURS.looseLine,
-    backgroundColor: palette.card,
-  },
-  fineSoFar: { borderColor: VERDICT_COLOURS.fineLine, backgroundColor: VERDICT_COLOURS.fine.fill },
-}));
+});

@@ -1,8 +1,8 @@
 import { addMovement } from '@test/aDiary';
 import { aPhone } from '@test/aPhone';
 import { addFollowedMeals } from '@test/followedMeals';
-import { control, openApp, tap } from '@test/screens';
-import { act, screen } from '@testing-library/react-native';
+import { control, openApp, settle, tap } from '@test/screens';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const SEVEN_LOOSE = [6, 6, 6, 6, 6, 7, 7];
 const TWENTY_NORMAL = Array(20).fill(4);
@@ -37,6 +37,31 @@ it('counts hard stools beside “fine so far”', async () => {
   ]);
 
   expect(control('cheese, fine so far, 0 of 3 loose · 3 hard')).toBeOnTheScreen();
+});
+
+it('gives the share of hard movements when hard foods come first', async () => {
+  await openMap([['cheese', [1, 1, 2, 4]]]);
+  await tap(/^Loose first/);
+
+  expect(screen.getByText('75%')).toBeOnTheScreen();
+});
+
+it('keeps hard foods first after a look at Habit', async () => {
+  await openMap([['cheese', [1, 1, 1]]]);
+  await tap(/^Loose first/);
+  await tap('Habit');
+  await tap('Map');
+
+  expect(control(/^Hard first/)).toBeOnTheScreen();
+});
+
+it('opens a food from its name on the Chart', async () => {
+  await openMap([['latte', SEVEN_LOOSE]]);
+  await tap('Chart');
+  fireEvent.press(screen.getByText('latte', { includeHiddenElements: true }));
+  await settle();
+
+  expect(screen.getByRole('heading', { name: 'latte' })).toBeOnTheScreen();
 });
 
 it('opens a food from its dot', async () => {

@@ -11,6 +11,7 @@ import { BlankSlate } from '@/shared/components/page/BlankSlate';
 import { useDiaryPages } from '@/shared/hooks/useDiaryPages';
 import { GUTTER } from '@/shared/theme/tokens';
 import { MovementDay } from './MovementDay';
+import { NoneToday } from './NoneToday';
 import { TOAST_CLEARANCE } from './UndoToast';
 
 interface MovementListProps {
@@ -32,6 +33,7 @@ export function MovementList({ onOpenGuide }: MovementListProps): ReactElement {
       // Holding the old rows in place would leave a new movement above the top edge.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
+      ListHeaderComponent={entries.length > 0 ? <NoneToday lastDay={entries[0].day} /> : null}
       ListEmptyComponent={
         <BlankSlate
           icon="water-outline"

@@ -81,5 +81,11 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: space.sm,
   },
   words: { flexShrink: 1 },
-  actions: { flexDirection: 'row', gap: space.lg },
+  actions: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: space.lg,
+  },
 }));

@@ -2,13 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { readFoodsBefore } from '@/diary/movements/readFoodsBefore';
+import { needsCounts } from '@/domain/map/foodContext';
 import type { Instant } from '@/domain/time';
 import { Card, RowCard } from '@/shared/atoms/Card';
 import { Footnote } from '@/shared/atoms/Footnote';
 import { Text } from '@/shared/atoms/Text';
+import { FoodStandingRow } from '@/shared/components/map/FoodStandingRow';
 import { GroupHeading } from '@/shared/components/page/GroupHeading';
 import { useDiaryQuery } from '@/shared/hooks/useDiaryQuery';
-import { FoodBeforeRow } from './FoodBeforeRow';
+import { useOpenFood } from '@/shared/hooks/useOpenFood';
+import { useTimeWords } from '@/shared/hooks/useTimeWords';
 
 interface BeforeThisProps {
   at: Instant;
@@ -16,6 +19,8 @@ interface BeforeThisProps {
 
 export function BeforeThis({ at }: BeforeThisProps): ReactElement {
   const { t } = useTranslation();
+  const words = useTimeWords();
+  const openFood = useOpenFood();
   const foods = useDiaryQuery(readFoodsBefore, at);
 
   return (
@@ -28,8 +33,14 @@ export function BeforeThis({ at }: BeforeThisProps): ReactElement {
       ) : (
         <>
           <RowCard>
-            {foods.map((food) => (
-              <FoodBeforeRow key={food.stat.food.id} {...food} />
+            {foods.map(({ stat, gap }) => (
+              <FoodStandingRow
+                key={stat.food.id}
+                stat={stat}
+                aside={t('stool.before.gap', { span: words.span(gap) })}
+                hasCounts={needsCounts(stat)}
+                onPress={() => openFood(stat.food.id)}
+              />
             ))}
           </RowCard>
           <Footnote>{t('common.timingNotCause')}</Footnote>

@@ -223,6 +223,18 @@ describe('Before this', () => {
     expect(control(/^latte/)).toHaveTextContent(/often loose.*4 of 4 loose · could be chance/);
   });
 
+  it('gives the counts of a food that mostly hard movements followed', async () => {
+    await inDetails(({ diary }) => {
+      for (const day of ['01', '03', '05']) {
+        addMeal(diary, `2026-03-${day} 08:00`, 'cheese');
+        addMovement(diary, `2026-03-${day} 20:00`, 1);
+      }
+      addMeal(diary, '2026-03-10 07:00', 'cheese');
+    });
+
+    expect(control(/^cheese/)).toHaveTextContent(/no clear pattern.*1 of 4 loose · 3 hard/);
+  });
+
   it('follows the time as it is corrected', async () => {
     await inDetails(({ diary }) => addMeal(diary, '2026-03-10 07:00', 'latte'));
     await pickTime('2026-03-10 06:00');

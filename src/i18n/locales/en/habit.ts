@@ -4,6 +4,8 @@ export const habit = {
   daysLogged_one: '{{logged, number}} of {{count, number}} day logged',
   daysLogged_other: '{{logged, number}} of {{count, number}} days logged',
   aDay: 'a day',
+  daysWithNone_one: '{{count, number}} day had meals and no movement.',
+  daysWithNone_other: '{{count, number}} days had meals and no movement.',
   movements_one: 'movement',
   movements_other: 'movements',
   line: {

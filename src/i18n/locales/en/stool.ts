@@ -4,6 +4,7 @@ export const stool = {
   earlierLabel: 'Add an earlier movement',
   movements_one: '{{count}} movement',
   movements_other: '{{count}} movements',
+  noneSince: 'none yet, last one {{days}} days ago',
   badLink: 'That link has no type from 1 to 7, so nothing was saved. Tap a type to log it.',
   empty: {
     title: 'No movements yet',

@@ -6,6 +6,8 @@ export const habit: typeof english = {
   daysLogged_one: '{{count, number}}일 중 {{logged, number}}일 기록',
   daysLogged_other: '{{count, number}}일 중 {{logged, number}}일 기록',
   aDay: '회/일',
+  daysWithNone_one: '배변 없이 식사만 기록한 날은 {{count, number}}일이에요.',
+  daysWithNone_other: '배변 없이 식사만 기록한 날은 {{count, number}}일이에요.',
   movements_one: '회 배변',
   movements_other: '회 배변',
   line: {

@@ -6,6 +6,7 @@ export const stool: typeof english = {
   earlierLabel: '지난 배변 추가',
   movements_one: '배변 {{count}}회',
   movements_other: '배변 {{count}}회',
+  noneSince: '아직 없음 · 마지막 배변 {{days}}일 전',
   badLink: '링크의 유형이 1~7이 아니어서 저장하지 않았어요. 유형을 눌러 기록해 주세요.',
   empty: {
     title: '아직 배변 기록이 없어요',
@@ -18,7 +19,7 @@ export const stool: typeof english = {
     about: '병원에서도 쓰는 브리스톨 대변 척도예요. 똑같지 않아도 괜찮아요.',
   },
   toast: {
-    logged: '{{consistency}}, {{time}} 기록',
+    logged: '{{consistency}} · {{time}}',
     spoken: '{{type}}, 기록했어요',
     details: '자세히',
     undo: '실행 취소',

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { BRISTOL_TYPES } from '@/domain/bristol';
 import { usualDelay } from '@/domain/map/foodContext';
 import type { FoodMap, FoodStat } from '@/domain/map/foodMap';
-import { loosePercent } from '@/domain/map/verdict';
+import { loosePercent } from '@/i18n/mapWords';
 import type { TimeWords } from '@/i18n/timeWords';
 import { Card } from '../../atoms/Card';
 import { Text } from '../../atoms/Text';
@@ -36,7 +36,7 @@ export function FoodEvidence({ map, foodId }: FoodEvidenceProps): ReactNode {
     <Card>
       <LeadFigure
         caption={t('map.evidence.caption', { loose: stat.loose, count: stat.followed })}
-        figure={stat.followed === 0 ? '–' : `${loosePercent(stat)}%`}
+        figure={loosePercent(stat)}
         unit={t('map.evidence.unit', { percent: loosePercent(map.overall) })}
       >
         <StandingBadge stat={stat} />
