@@ -1,9 +1,9 @@
 import { addMovement, refuseInserts } from '@test/aDiary';
 import { aPhone } from '@test/aPhone';
+import { aStoredPhoto } from '@test/aStoredPhoto';
 import { MEAL_TEXT } from '@test/editorSteps';
 import { aPickedPhoto } from '@test/fakes/fakePhotoPicker';
 import {
-  aStoredPhoto,
   choosePhoto,
   closeAppBehindCamera,
   holdCameraOpen,
@@ -166,11 +166,12 @@ describe('a form that the phone closes behind the camera', () => {
 describe('a stool photo', () => {
   it('is not drawn until it is tapped', async () => {
     const phone = await aPhone();
-    await openDetails(phone, { photos: [await aStoredPhoto(phone)] });
+    const photo = await aStoredPhoto(phone);
+    await openDetails(phone, { photos: [photo] });
     expect(shownPictures()).toEqual([]);
     await tap('Show photo 1');
 
-    expect(shownPictures()).toEqual(['file:///documents/photos/photo.jpg']);
+    expect(shownPictures()).toEqual([`file:///documents/photos/${photo.fileName}`]);
   });
 
   it('has no position and is never read, with every switch on', async () => {

@@ -1,14 +1,8 @@
 import { addMeal } from '@test/aDiary';
 import { aPhone } from '@test/aPhone';
+import { aStoredPhoto } from '@test/aStoredPhoto';
 import { foodChips, MEAL_TEXT, pickTime } from '@test/editorSteps';
-import {
-  aStoredPhoto,
-  choosePhoto,
-  holdCameraOpen,
-  IN_SEOUL,
-  savedMeals,
-  shownPictures,
-} from '@test/photoSteps';
+import { choosePhoto, holdCameraOpen, IN_SEOUL, savedMeals, shownPictures } from '@test/photoSteps';
 import { control, openApp, restartApp, settle, tap, type } from '@test/screens';
 import { screen } from '@testing-library/react-native';
 import { changeSettings } from '@/diary/settings';
@@ -47,10 +41,11 @@ describe('a meal’s photo', () => {
 
   it('still shows after the documents folder has moved', async () => {
     const phone = await openSoupWithPhoto();
+    const [fileName] = phone.services.photos.list();
     phone.services.photos.moveTo('file:///moved/photos');
     await restartApp(phone);
 
-    expect(shownPictures()).toEqual(['file:///moved/photos/photo.jpg']);
+    expect(shownPictures()).toEqual([`file:///moved/photos/${fileName}`]);
   });
 
   it('opens full screen', async () => {
@@ -163,11 +158,12 @@ describe('no file is left', () => {
 
   it('but the saved one, when swapping photos is discarded', async () => {
     const phone = await openSoupWithPhoto();
+    const [fileName] = phone.services.photos.list();
     await tap('Remove photo 1');
     await tap('Take photo');
     await tap('Close');
 
-    expect(phone.services.photos.list()).toEqual(['photo.jpg']);
+    expect(phone.services.photos.list()).toEqual([fileName]);
   });
 });
 
