@@ -1,7 +1,7 @@
 import { Portal } from '@gorhom/portal';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type ViewStyle } from 'react-native';
 import { PHOTO_LIMIT, type Photo } from '@/domain/photo';
 import { DashedButton } from '../../atoms/DashedButton';
 import { space } from '../../theme/tokens';
@@ -9,7 +9,7 @@ import { GroupHeading } from '../page/GroupHeading';
 import { AddingPhotoBar } from './AddingPhotoBar';
 import { FullScreenPhoto } from './FullScreenPhoto';
 import { PhotoProblemLine } from './PhotoProblemLine';
-import { PhotoTile } from './PhotoTile';
+import { PhotoTile, TILE_SIZE } from './PhotoTile';
 import type { PhotoAdding } from './usePhotoAdding';
 
 interface PhotoFieldProps {
@@ -56,6 +56,7 @@ export function PhotoField({
             photo={photo}
             number={index + 1}
             isCovered={isCovered(photo)}
+            style={tileAmong(photos.length)}
             onPress={() => handlePress(photo, index + 1)}
             onRemove={() => onRemove(photo)}
           />
@@ -86,7 +87,16 @@ export function PhotoField({
   );
 }
 
+/** Several photos fill their rows, on a phone of any width. */
+function tileAmong(count: number): ViewStyle {
+  if (count === 1) return styles.square;
+  return count === 3 ? styles.third : styles.half;
+}
+
 const styles = StyleSheet.create({
+  square: { width: TILE_SIZE },
+  half: { flexGrow: 1, flexBasis: '40%' },
+  third: { flexGrow: 1, flexBasis: '30%' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   beside: { flex: 1, gap: space.sm },
   below: { width: '100%' },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import type { Photo } from '@/domain/photo';
 import { Icon } from '../../atoms/Icon';
 import { Text } from '../../atoms/Text';
@@ -10,13 +10,15 @@ import { radius, space, TOUCH_SIZE } from '../../theme/tokens';
 import { StoredPicture } from './StoredPicture';
 
 /** As tall as two dashed buttons, which stand beside the first photo. */
-const TILE_SIZE = 112;
+export const TILE_SIZE = 112;
 
 interface PhotoTileProps {
   photo: Photo;
   number: number;
   /** A covered photo is not drawn at all, since even a blur shows too much. */
   isCovered: boolean;
+  /** Gives it its width. */
+  style: ViewStyle;
   onPress: () => void;
   onRemove: () => void;
 }
@@ -25,6 +27,7 @@ export function PhotoTile({
   photo,
   number,
   isCovered,
+  style,
   onPress,
   onRemove,
 }: PhotoTileProps): ReactElement {
@@ -32,7 +35,7 @@ export function PhotoTile({
   const styles = useStyles();
 
   return (
-    <View>
+    <View style={style}>
       <Touchable
         label={t(isCovered ? 'photos.uncover' : 'photos.view', { number })}
         style={styles.tile}
@@ -58,7 +61,6 @@ export function PhotoTile({
 
 const useStyles = themedStyles((palette) => ({
   tile: {
-    width: TILE_SIZE,
     height: TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
