@@ -7,7 +7,7 @@ import { bandPhrase, listPhrase, sentences } from './phrases';
 
 const SYMPTOMS_NAMED = 3;
 
-/** The dates and counts that open a reading. */
+/** The dates and counts that a reading rests on. */
 export function overviewParagraph(t: TFunction, words: TimeWords, findings: Findings): string {
   const { first, last } = findings.period;
   return sentences(

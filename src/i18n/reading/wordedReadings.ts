@@ -20,9 +20,9 @@ export function last30Reading(t: TFunction, words: TimeWords, findings: Findings
     firstDay: findings.period.first,
     lastDay: findings.period.last,
     text: readingText([
-      { paragraphs: [overviewParagraph(t, words, findings)] },
       ...foodSections(t, words, findings),
       { heading: t('reading.question.tryNext'), paragraphs: nextStepParagraphs(t, findings) },
+      { heading: t('reading.covered'), paragraphs: [overviewParagraph(t, words, findings)] },
     ]),
   };
 }
@@ -47,8 +47,8 @@ export function sixMonthReading(
     firstDay,
     lastDay,
     text: readingText([
-      { paragraphs: [t('reading.sixMonthsCovered', dates)] },
       ...paragraphs.map((each, index) => ({ heading: headings.at(index), paragraphs: [each] })),
+      { heading: t('reading.covered'), paragraphs: [t('reading.sixMonthsCovered', dates)] },
     ]),
   };
 }

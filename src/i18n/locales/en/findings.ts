@@ -66,7 +66,8 @@ export const findings = {
     afterEverything:
       'Whatever you had, the next movement was {{band}}, so no food stands out from the rest.',
     scattered: 'No food stands out before the {{band}} movements.',
-    onlyBefore: 'A {{band}} one followed {{foods}}, but one movement is not a pattern.',
+    onlyBefore:
+      'A {{band}} one followed {{foods}}, but a food needs more than one to make a pattern.',
   },
   notBefore: {
     foods: 'The next movement was always normal after {{foods}}.',
@@ -93,7 +94,7 @@ export const findings = {
     blood: 'blood',
     colour: '{{colour}} stool',
     longRun:
-      'If you did go {{run}} days without a movement, that is worth telling a doctor. Settings has a PDF to take along.',
+      'No movement is logged for {{run}} days in a row. If there was none, that is worth telling a doctor. Settings has a PDF to take along.',
     mostlyBad:
       'If your movements stay this {{band}}, that is worth telling a doctor. Settings has a PDF to take along.',
   },

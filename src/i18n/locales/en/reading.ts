@@ -32,7 +32,8 @@ export const reading = {
     last30: 'Worked out on this phone',
     sixMonths: 'Written by a model, which can be wrong',
   },
-  sixMonthsCovered: 'This covers what you logged from {{first}} to {{last}}.',
+  covered: 'What was read',
+  sixMonthsCovered: 'A summary of {{first}} to {{last}}, and any entries of the last 14 days.',
   disclaimer:
     'This is not a diagnosis. It shows timing, not cause. See a doctor about symptoms that worry you.',
   deleteLabel: 'Delete the reading of {{when}}',

@@ -64,7 +64,8 @@ export const findings: typeof english = {
     noFoods: '이번 기록에는 바로 다음 배변이 {{band}}이었던 음식이 없어요.',
     afterEverything: '무엇을 먹었든 다음 배변이 {{band}}이어서 특별히 눈에 띄는 음식은 없어요.',
     scattered: '{{band}} 앞에 유난히 자주 나온 음식은 없어요.',
-    onlyBefore: '{{foods}} 다음에 {{band}}을 봤지만, 배변 한 번만으로는 경향이라고 할 수 없어요.',
+    onlyBefore:
+      '{{foods}} 다음에 {{band}}을 봤지만, 음식마다 배변이 한 번뿐이라 경향이라고 할 수 없어요.',
   },
   notBefore: {
     foods: '{{foods}} 다음의 첫 배변은 매번 보통 변이었어요.',
@@ -90,7 +91,7 @@ export const findings: typeof english = {
     blood: '피가 섞인 변',
     colour: '{{colour}} 변',
     longRun:
-      '실제로 {{run}}일 동안 변을 보지 못했다면 의사와 상담해 보세요. 설정에서 진료용 PDF를 만들 수 있어요.',
+      '{{run}}일 동안 배변 기록이 없어요. 실제로 변을 보지 못했다면 의사와 상담해 보세요. 설정에서 진료용 PDF를 만들 수 있어요.',
     mostlyBad:
       '{{band}}이 이렇게 계속되면 의사와 상담해 보세요. 설정에서 진료용 PDF를 만들 수 있어요.',
   },

@@ -30,7 +30,8 @@ export const reading: typeof english = {
   entries_one: '기록 {{count}}건',
   entries_other: '기록 {{count}}건',
   source: { last30: '이 휴대폰에서 계산했어요', sixMonths: '모델이 쓴 글이라 틀릴 수 있어요' },
-  sixMonthsCovered: '{{first}}부터 {{last}}까지의 기록을 읽었어요.',
+  covered: '살펴본 기록',
+  sixMonthsCovered: '{{first}}부터 {{last}}까지의 요약과 최근 14일의 기록을 읽었어요.',
   disclaimer:
     '진단이 아니에요. 시간 순서를 보여 줄 뿐 원인을 알려 주지는 않아요. 걱정되는 증상은 의사와 상담하세요.',
   deleteLabel: '{{when}} 해설 삭제',
