@@ -1,8 +1,9 @@
 import { MEAL_TEXT } from '@test/editorSteps';
 import { fakeNativeSqlite, loadSqlite } from '@test/fakes/fakeNativeSqlite';
-import { control, launchApp, tap, type } from '@test/screens';
+import { control, launchApp, settle, tap, type } from '@test/screens';
 import { screen } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
+import { launchCameraAsync } from 'expo-image-picker';
 import { phoneServices } from '@/adapters/phoneServices';
 import { readSettings } from '@/diary/settings';
 import { inboxFileOf } from '@/domain/inbox/inboxEntry';
@@ -34,6 +35,11 @@ jest.mock('@kingstinct/react-native-healthkit', () => ({ CategoryValueSleepAnaly
 jest.mock('react-native-health-connect', () => ({ SleepStageType: {} }));
 jest.mock('react-native-android-widget', () => ({ registerWidgetTaskHandler: jest.fn() }));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: async () => null,
+  requestCameraPermissionsAsync: async () => ({ granted: true }),
+  launchCameraAsync: jest.fn().mockResolvedValue({ canceled: true, assets: null }),
+}));
 
 let launch;
 beforeAll(loadSqlite);
@@ -42,9 +48,9 @@ beforeEach(() => {
   registerHeadlessWork(launch);
 });
 
-function leaveSpokenMeal(text) {
+function leaveInInbox(content) {
   const { inbox, newId } = launch.services;
-  const entry = { kind: 'meal', text, id: newId(), ...launch.diary().now() };
+  const entry = { ...content, id: newId(), ...launch.diary().now() };
   inbox.add(entry.id, inboxFileOf(entry));
 }
 
@@ -64,14 +70,22 @@ it('logs a type with one tap', async () => {
 });
 
 it('takes in a spoken meal', async () => {
-  leaveSpokenMeal('Some toast');
+  leaveInInbox({ kind: 'meal', text: 'Some toast' });
   await launchApp(launch);
 
   expect(control(/^Some toast/)).toBeOnTheScreen();
 });
 
+it('opens the camera for the Action button', async () => {
+  leaveInInbox({ kind: 'camera' });
+  await launchApp(launch);
+  await settle();
+
+  expect(launchCameraAsync).toHaveBeenCalledTimes(1);
+});
+
 it('leaves no statement running on any tab, which would stop Delete everything', async () => {
-  leaveSpokenMeal('Some toast');
+  leaveInInbox({ kind: 'meal', text: 'Some toast' });
   await launchApp(launch);
   for (const tab of ['Stool', 'Patterns', 'Calendar', 'Settings']) await tap(tab);
   screen.unmount();

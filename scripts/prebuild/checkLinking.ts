@@ -3,8 +3,8 @@ import { execFileSync } from 'node:child_process';
 
 /** A build succeeds without these, and the app would then go without what they do. */
 const MODULES = {
-  apple: ['@bacons/apple-targets', 'backup-exclusion', 'photo-labels'],
-  android: ['photo-exif'],
+  apple: ['@bacons/apple-targets', 'backup-exclusion', 'expo-dev-launcher', 'photo-labels'],
+  android: ['expo-dev-launcher', 'photo-exif'],
 };
 
 /** Asks which modules to link, as CocoaPods and Gradle do. */
