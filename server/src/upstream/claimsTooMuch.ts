@@ -1,5 +1,3 @@
-import type { ReadingPayload } from '@/domain/remote/readingPayload';
-
 /** Words that claim more than timing can show. A model can ignore the prompt that forbids them. */
 const CLAIMS =
   /\b(trigger(s|ed|ing)?|caus(e[sd]?|ing)|intoleran(t|ces?)|(un)?safe)\b|유발|원인|불내증|안전/;
@@ -16,14 +14,8 @@ const HARMLESS = [
   /(원인|유발)\S* (\S+ )?(알 수|할 수|볼 수|단정|뜻|의미)[^.,!?]{0,8}(없|어려|않|아니)/g,
 ];
 
-export function claimsTooMuch(text: string, { summary, entries }: ReadingPayload): boolean {
-  // A food may be called "safe catch tuna", and naming it is no claim.
-  const foodNames = [
-    ...summary.foods.map(({ name }) => name),
-    ...entries.flatMap((entry) => (entry.kind === 'meal' ? entry.foods : [])),
-  ].filter((name) => CLAIMS.test(name));
-
+export function claimsTooMuch(text: string): boolean {
   let rest = text.toLowerCase();
-  for (const harmless of [...foodNames, ...HARMLESS]) rest = rest.replaceAll(harmless, ' ');
+  for (const phrase of HARMLESS) rest = rest.replaceAll(phrase, ' ');
   return CLAIMS.test(rest);
 }

@@ -2,9 +2,8 @@ import { Portal } from '@gorhom/portal';
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { readSixMonthPayload } from '@/diary/readings/entriesToRead';
+import { readSixMonths, type SixMonths } from '@/diary/readings/entriesToRead';
 import { READING_SCOPES, type ReadingScope } from '@/domain/reading';
-import type { ReadingPayload } from '@/domain/remote/readingPayload';
 import { Button } from '@/shared/atoms/Button';
 import { Card } from '@/shared/atoms/Card';
 import { Segments } from '@/shared/atoms/Segments';
@@ -22,7 +21,7 @@ export function RunCard(): ReactElement {
   const today = useToday();
   const { cloudStatus, runOnPhone, runInCloud, cancel } = useReadingRuns();
   const [scope, setScope] = useState<ReadingScope>(cloudStatus === 'idle' ? 'last30' : 'sixMonths');
-  const [toAgreeTo, setToAgreeTo] = useState<ReadingPayload>();
+  const [toAgreeTo, setToAgreeTo] = useState<SixMonths>();
   const obstacle = useObstacle(scope);
   const status = scope === 'sixMonths' ? cloudStatus : 'idle';
   const isRunning = status === 'running';
@@ -34,12 +33,12 @@ export function RunCard(): ReactElement {
 
   function handleRun(): void {
     if (scope === 'last30') runOnPhone();
-    else setToAgreeTo(readSixMonthPayload(diary, today));
+    else setToAgreeTo(readSixMonths(diary, today));
   }
 
-  function handleAgree(payload: ReadingPayload): void {
+  function handleAgree(agreed: SixMonths): void {
     setToAgreeTo(undefined);
-    void runInCloud(payload);
+    void runInCloud(agreed);
   }
 
   return (
@@ -76,7 +75,7 @@ export function RunCard(): ReactElement {
       {toAgreeTo && (
         <Portal>
           <ConsentSheet
-            payload={toAgreeTo}
+            payload={toAgreeTo.payload}
             onAgree={() => handleAgree(toAgreeTo)}
             onClose={() => setToAgreeTo(undefined)}
           />

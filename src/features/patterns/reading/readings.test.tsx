@@ -138,6 +138,16 @@ describe('the six-month reading', () => {
     expect(readKeptReadings(phone.diary)[0].text).toContain('Not before them\nRice, and egg.');
   });
 
+  it('shows my own name for a food that was sent as a number', async () => {
+    const { phone, run } = await openReading();
+    const foods = [{ name: 'zorblat', source: 'manual' }];
+    act(() => void addMeal(phone.diary, '2026-03-10 09:00', 'Zorblat', { foods }));
+    run.mockResolvedValue({ text: 'A loose movement followed #1.' });
+    await runSixMonths();
+
+    expect(screen.getByText('A loose movement followed zorblat.')).toBeOnTheScreen();
+  });
+
   it('goes above an earlier reading', async () => {
     const { phone } = await openReading();
     await tap('Run reading');

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { readFindings } from '@/diary/readings/entriesToRead';
+import { readFindings, type SixMonths } from '@/diary/readings/entriesToRead';
 import { keepReading } from '@/diary/readings/keptReadings';
 import { readSettings } from '@/diary/settings';
 import type { NewReading } from '@/domain/reading';
-import type { ReadingPayload } from '@/domain/remote/readingPayload';
+import { withNamesBack } from '@/domain/remote/withheldNames';
 import { last30Reading, sixMonthReading } from '@/i18n/reading/wordedReadings';
 import { useDiaryWrite } from '@/shared/hooks/useDiaryWrite';
 import { useTimeWords } from '@/shared/hooks/useTimeWords';
@@ -19,7 +19,7 @@ interface ReadingRuns {
   cloudStatus: CloudStatus;
   runOnPhone: () => void;
   /** Sends exactly this payload, which is the one that the user agreed to. */
-  runInCloud: (payload: ReadingPayload) => Promise<void>;
+  runInCloud: (agreed: SixMonths) => Promise<void>;
   /** Stops a running reading, or forgets that one failed. */
   cancel: () => void;
 }
@@ -44,7 +44,7 @@ export function useReadingRuns(): ReadingRuns {
     feedback.announce(t('reading.ready'));
   }
 
-  async function runInCloud(payload: ReadingPayload): Promise<void> {
+  async function runInCloud({ payload, withheld }: SixMonths): Promise<void> {
     const isRunning = cloudRun.getState().status === 'running';
     if (isRunning || !remote || !readSettings(diary).sixMonthReading) return;
 
@@ -56,7 +56,8 @@ export function useReadingRuns(): ReadingRuns {
     if (signal.aborted) return;
 
     cloudRun.setState({ status: reply ? 'idle' : 'failed' });
-    if (reply) keep(sixMonthReading(t, words, payload.summary, reply.text));
+    if (reply)
+      keep(sixMonthReading(t, words, payload.summary, withNamesBack(reply.text, withheld)));
   }
 
   function cancel(): void {

@@ -57,7 +57,8 @@ export const reading = {
     entries_other: '{{count}} entries from the last 14 days',
     entriesDetail: 'Times, food names, types, colours and listed symptoms',
     kept: 'Not included',
-    keptDetail: 'Photos, places, health data, notes and your meals’ full text',
+    keptDetail:
+      'Photos, places, health data, notes and your meals’ full text. A food that Afterfork doesn’t know goes as a number.',
     show: 'Show exactly what is sent',
     hide: 'Hide what is sent',
     agree: 'Agree and send',

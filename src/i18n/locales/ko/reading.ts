@@ -55,7 +55,8 @@ export const reading: typeof english = {
     entries_other: '최근 14일의 기록 {{count}}건',
     entriesDetail: '시간, 음식 이름, 유형, 색깔, 목록에서 고른 증상',
     kept: '보내지 않는 것',
-    keptDetail: '사진, 장소, 건강 데이터, 메모, 식사에 적은 원문',
+    keptDetail:
+      '사진, 장소, 건강 데이터, 메모, 식사에 적은 원문. 앱이 모르는 음식 이름은 번호로 바꿔 보내요.',
     show: '보낼 내용 그대로 보기',
     hide: '보낼 내용 접기',
     agree: '동의하고 보내기',
