@@ -1,3 +1,4 @@
+import { DAY } from '@/domain/time';
 import { spokenType } from '@/i18n/stoolWords';
 import type { Scene, Stage } from '../Scene';
 
@@ -48,6 +49,12 @@ async function saveWithoutAType({ tap, t }: Stage): Promise<void> {
 
 export const stoolScenes: Scene[] = [
   { name: 'stool-logged', diary: 'sample', path: '/stool', steps: logType6 },
+  {
+    name: 'stool-days-later',
+    diary: 'sample',
+    path: '/stool',
+    steps: ({ page }) => page.clock.fastForward(3 * DAY),
+  },
   { name: 'stool-empty', diary: 'empty', path: '/stool' },
   {
     name: 'stool-guide',

@@ -43,6 +43,12 @@ it('offers only the dots that a finger could have meant', () => {
   expect(dotsUnder(dots[0], dots, 44)).toEqual([dots[0], dots[1]]);
 });
 
+it('offers the touched dot before its neighbours', () => {
+  const { dots } = scatterOf([aStat('rice', 1, 10), aStat('pea', 2, 10)], PLOT);
+
+  expect(dotsUnder(dots[1], dots, 44)).toEqual([dots[1], dots[0]]);
+});
+
 it('never lets two labels overlap', () => {
   const stat = fc
     .tuple(fc.string({ minLength: 1, maxLength: 30 }), fc.nat(40), fc.integer({ min: 5, max: 40 }))

@@ -40,14 +40,15 @@ export function scatterOf(stats: readonly FoodStat[], { width, height }: PlotSiz
   };
 }
 
-/** Every dot that a finger inside this dot's square touch area could have meant. */
+/** Every dot that a finger inside this dot's square touch area could have meant, nearest first. */
 export function dotsUnder(
   touched: FoodDot,
   dots: readonly FoodDot[],
   touchSize: number,
 ): FoodDot[] {
   const reach = touchSize / 2 + DOT_RADIUS;
-  return dots.filter(
-    ({ x, y }) => Math.abs(x - touched.x) < reach && Math.abs(y - touched.y) < reach,
-  );
+  const distance = ({ x, y }: FoodDot): number => Math.hypot(x - touched.x, y - touched.y);
+  return dots
+    .filter(({ x, y }) => Math.abs(x - touched.x) < reach && Math.abs(y - touched.y) < reach)
+    .sort((a, b) => distance(a) - distance(b));
 }

@@ -34,10 +34,10 @@ export function LineView({ days, viewSwitch }: LineViewProps): ReactElement {
         >
           {viewSwitch}
         </LeadFigure>
+        <LineChart days={days} touched={touched} onTouch={setTouchedDay} />
         {loggedDaysWithNone > 0 && (
           <Text size="caption">{t('habit.daysWithNone', { count: loggedDaysWithNone })}</Text>
         )}
-        <LineChart days={days} touched={touched} onTouch={setTouchedDay} />
       </Card>
       {touched && <TouchedDay days={days} touched={touched} onStep={setTouchedDay} />}
     </View>

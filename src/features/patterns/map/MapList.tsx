@@ -44,7 +44,7 @@ export function MapList({ map, viewSwitch }: MapListProps): ReactElement {
           {viewSwitch}
         </LeadFigure>
         <Text size="caption" tone="muted">
-          {t('map.timing')}
+          {t(`map.caution.${mapOrder}`)}
         </Text>
       </Card>
       <View style={styles.controls}>

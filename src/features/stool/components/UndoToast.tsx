@@ -85,6 +85,7 @@ const useStyles = themedStyles((palette) => ({
     flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     justifyContent: 'flex-end',
     columnGap: space.lg,
   },

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { addMeal, addMovement, refuseInserts } from '@test/aDiary';
 import { aPhone, type Phone } from '@test/aPhone';
 import { pickTime } from '@test/editorSteps';
+import { addFollowedMeals } from '@test/followedMeals';
 import { control, openApp, settle, tap, type } from '@test/screens';
 import { readMovementPage } from '@/diary/movements/readMovements';
 import { NOTE_LIMIT, TYPED_SYMPTOM_LIMIT } from '@/domain/movement';
@@ -211,12 +212,10 @@ describe('an earlier movement', () => {
 describe('Before this', () => {
   it('gives “often loose” with its counts and how much they can bear', async () => {
     await inDetails(({ diary }) => {
-      for (const day of ['01', '02', '03']) {
-        addMeal(diary, `2026-03-${day} 08:00`, 'latte');
-        addMovement(diary, `2026-03-${day} 10:00`, 7);
-        addMeal(diary, `2026-03-${day} 13:00`, 'rice');
-        addMovement(diary, `2026-03-${day} 20:00`, 4);
-      }
+      addFollowedMeals(diary, [
+        ['latte', [7, 7, 7]],
+        ['rice', [4, 4, 4]],
+      ]);
       addMeal(diary, '2026-03-10 07:00', 'latte');
     });
 
@@ -225,10 +224,7 @@ describe('Before this', () => {
 
   it('gives the counts of a food that mostly hard movements followed', async () => {
     await inDetails(({ diary }) => {
-      for (const day of ['01', '03', '05']) {
-        addMeal(diary, `2026-03-${day} 08:00`, 'cheese');
-        addMovement(diary, `2026-03-${day} 20:00`, 1);
-      }
+      addFollowedMeals(diary, [['cheese', [1, 1, 1]]]);
       addMeal(diary, '2026-03-10 07:00', 'cheese');
     });
 

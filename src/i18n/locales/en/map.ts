@@ -4,7 +4,10 @@ export const map = {
   average_one: 'Your average, {{count, number}} meal',
   average_other: 'Your average, {{count, number}} meals',
   unit: { loose: 'loose', hard: 'hard' },
-  timing: 'What followed each food: timing, not cause.',
+  caution: {
+    loose: 'What followed each food: timing, not cause.',
+    hard: 'Timing, not cause. Badges are about loose stools.',
+  },
   row: {
     loose: '{{loose}} of {{followed}} loose',
     hard: '{{hard}} hard',

@@ -8,8 +8,8 @@ export const habit: typeof english = {
   aDay: '회/일',
   daysWithNone_one: '배변 없이 식사만 기록한 날은 {{count, number}}일이에요.',
   daysWithNone_other: '배변 없이 식사만 기록한 날은 {{count, number}}일이에요.',
-  movements_one: '회 배변',
-  movements_other: '회 배변',
+  movements_one: '회',
+  movements_other: '회',
   line: {
     dayPattern: 'M월 d일',
     monthPattern: 'y년 M월',

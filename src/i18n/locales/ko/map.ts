@@ -6,7 +6,10 @@ export const map: typeof english = {
   average_one: '내 평균 · 식사 {{count, number}}번',
   average_other: '내 평균 · 식사 {{count, number}}번',
   unit: { loose: '묽은 변', hard: '딱딱한 변' },
-  timing: '먹은 뒤의 기록일 뿐, 원인을 뜻하지 않아요.',
+  caution: {
+    loose: '먹은 뒤의 기록일 뿐, 원인을 뜻하지 않아요.',
+    hard: '원인을 뜻하지 않아요. 판정은 묽은 변 기준이에요.',
+  },
   row: {
     loose: '{{followed}}번 중 묽은 변 {{loose}}번',
     hard: '딱딱한 변 {{hard}}번',

@@ -19,7 +19,7 @@ export const stool: typeof english = {
     about: '병원에서도 쓰는 브리스톨 대변 척도예요. 똑같지 않아도 괜찮아요.',
   },
   toast: {
-    logged: '{{consistency}} · {{time}}',
+    logged: '{{consistency}}, {{time}} 기록',
     spoken: '{{type}}, 기록했어요',
     details: '자세히',
     undo: '실행 취소',

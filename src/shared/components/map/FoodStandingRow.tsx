@@ -35,17 +35,19 @@ export function FoodStandingRow({
       style={styles.row}
       onPress={onPress}
     >
-      <View style={styles.head}>
+      <View style={styles.line}>
         <Text size="body" isStrong numberOfLines={2} style={styles.name}>
           {name}
         </Text>
-        {aside !== undefined && (
-          <Text size="caption" tone="muted">
-            {aside}
-          </Text>
-        )}
-        <View style={styles.badge}>
-          <StandingBadge stat={stat} />
+        <View style={styles.line}>
+          {aside !== undefined && (
+            <Text size="caption" tone="muted">
+              {aside}
+            </Text>
+          )}
+          <View style={styles.badge}>
+            <StandingBadge stat={stat} />
+          </View>
         </View>
       </View>
       {children}
@@ -60,8 +62,15 @@ export function FoodStandingRow({
 
 const styles = StyleSheet.create({
   row: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
-  // In large text the badge takes a line of its own instead of breaking the name.
-  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  // After a long name, or in large text, the rest moves down instead of breaking the name.
+  line: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
   name: { flexShrink: 1 },
-  badge: { flexGrow: 1, alignItems: 'flex-end' },
+  badge: { marginLeft: 'auto' },
 });
