@@ -1,4 +1,4 @@
-import { eq, inArray, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, inArray, notInArray, type SQLWrapper } from 'drizzle-orm';
 import { groupedBy } from '@/domain/collections';
 import type { Photo } from '@/domain/photo';
 import type { Diary } from '../Diary';
@@ -31,12 +31,18 @@ export function setPhotosOf(
   entryId: string,
   entryPhotos: readonly Photo[],
 ): void {
-  const earlier = db.delete(photos).where(eq(photos[owner], entryId)).returning().all();
+  const ofEntry = eq(photos[owner], entryId);
+  const keptIds = entryPhotos.map((photo) => photo.id);
+  const dropped = db
+    .select({ fileName: photos.fileName })
+    .from(photos)
+    .where(and(ofEntry, notInArray(photos.id, keptIds)));
+  db.insert(droppedPhotos).select(dropped).run();
+
+  db.delete(photos).where(ofEntry).run();
   entryPhotos.forEach((photo, position) => {
     db.insert(photos)
       .values({ ...photo, [owner]: entryId, position })
       .run();
   });
-  const dropped = earlier.filter(({ id }) => !entryPhotos.some((photo) => photo.id === id));
-  for (const { fileName } of dropped) db.insert(droppedPhotos).values({ fileName }).run();
 }
