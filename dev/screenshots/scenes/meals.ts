@@ -19,6 +19,7 @@ export const mealsScenes: Scene[] = [
     path: '/meal/new',
     steps: ({ tap, t }) => tap(t('common.save')),
   },
+  { name: 'editor-earlier-day', diary: 'sample', path: '/meal/new?day=2027-01-18' },
   { name: 'editor-saved-meal', diary: 'sample', path: '/', steps: ({ tap }) => tap(/\d:\d\d/) },
   {
     name: 'editor-add-food',

@@ -16,6 +16,10 @@ it.each([
   expect(namesOf(withTypedFoods(BLANK_DRAFT, typed, []))).toEqual(names);
 });
 
+it('writes foods added to a blank editor into its text, so that it can be saved', () => {
+  expect(withTypedFoods(BLANK_DRAFT, 'Jam, 2 eggs', []).text).toBe('jam, egg');
+});
+
 it('makes no chips of the words past the limit', () => {
   const text = `${'rice,'.padEnd(MEAL_TEXT_LIMIT)}toast`;
 

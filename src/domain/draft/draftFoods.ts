@@ -37,13 +37,18 @@ export function withTypedFoods(
 ): MealDraft {
   const parsed = LIST_OR_AMOUNT.test(typed.trim()) ? parseMeal(typed, known) : [];
   const foods = parsed.length > 0 ? parsed : [{ name: ownName(typed, known) }];
-  return foods.reduce((soFar, { name }) => withFood(soFar, { name, source: 'manual' }), draft);
+  const add = draft.text.trim() === '' ? withListedFood : withFood;
+  return foods.reduce((soFar, { name }) => add(soFar, { name, source: 'manual' }), draft);
 }
 
-/** Until the user writes words of their own, the text lists the foods that they have tapped. */
 export function withPhotoFood(draft: MealDraft, name: string): MealDraft {
-  const listOf = ({ foods }: MealDraft): string => foods.map((food) => food.name).join(', ');
-  const added = withFood(draft, { name, source: 'photoSuggestion' });
+  return withListedFood(draft, { name, source: 'photoSuggestion' });
+}
+
+/** A meal needs words to be saved, so until the user writes their own the text lists its foods. */
+function withListedFood(draft: MealDraft, food: FoodChoice): MealDraft {
+  const listOf = ({ foods }: MealDraft): string => foods.map(({ name }) => name).join(', ');
+  const added = withFood(draft, food);
   const hasOwnWords = !['', listOf(draft)].includes(draft.text.trim());
   return hasOwnWords ? added : { ...added, text: listOf(added) };
 }

@@ -177,6 +177,12 @@ describe('a meal begun by a link', () => {
     expect(screen.getByText(/date couldn’t be read/)).toBeOnTheScreen();
   });
 
+  it('has an earlier day and its time in the title', async () => {
+    await openApp(await aPhone({ now: '2026-03-10 21:00' }), '/meal/new?day=2026-03-09');
+
+    expect(screen.getByRole('heading', { name: 'New meal · Yesterday 21:00' })).toBeOnTheScreen();
+  });
+
   it('starts at "Now" when its day is today', async () => {
     await openApp(await aPhone({ now: '2026-03-10 21:00' }), '/meal/new?day=2026-03-10');
 

@@ -221,6 +221,14 @@ describe('Food Detail', () => {
     expect(readTopDrink(phone.diary)?.name).toBe('green tea');
   });
 
+  it('takes any food of a drink entry for a drink', async () => {
+    addMeal(phone.diary, '2026-03-01 15:00', 'Ginger', { isDrink: true });
+    await openFood('ginger');
+    await tap('Food options');
+
+    expect(control(/^Favourite drink/)).toBeOnTheScreen();
+  });
+
   it('says that the food has gone once its last meal is deleted', async () => {
     await openFood('latte');
     await tap(/^Latte, /);

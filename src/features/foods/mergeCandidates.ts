@@ -7,7 +7,8 @@ const MOST_CANDIDATES = 20;
 
 /** The foods that one could be merged into, those with a name like its own first. */
 export function mergeCandidates(food: Food, all: ListedFood[], query: string): ListedFood[] {
-  const others = closestFirst(all, query).filter((other) => other.food.id !== food.id);
+  const mostEaten = [...all].sort((a, b) => b.food.mealCount - a.food.mealCount);
+  const others = closestFirst(mostEaten, query).filter((other) => other.food.id !== food.id);
   const alike = others.filter((other) => areAlike(food.name, other.food.name));
   return [...new Set([...alike, ...others])].slice(0, MOST_CANDIDATES);
 }

@@ -2,12 +2,13 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { readUsualMeals } from '@/diary/meals/readUsualMeals';
-import { statusOf } from '@/domain/meal';
+import { momentOf, statusOf } from '@/domain/meal';
 import { PageScroll, type PageScrollHandle } from '@/shared/components/page/PageScroll';
 import { PushedPage } from '@/shared/components/page/PushedPage';
 import { SaveButtons } from '@/shared/components/page/SaveButtons';
 import { useDiaryQuery } from '@/shared/hooks/useDiaryQuery';
 import { useIsShortScreen } from '@/shared/hooks/useIsShortScreen';
+import { useTimeWords } from '@/shared/hooks/useTimeWords';
 import { useLinkedWords } from '../hooks/useLinkedWords';
 import { useMealForm, type MealToEdit } from '../hooks/useMealForm';
 import { FoodSuggestions } from '../suggestions/FoodSuggestions';
@@ -24,6 +25,7 @@ export function MealEditor(meal: MealToEdit): ReactElement {
   const { id, saved } = meal;
   const form = useMealForm(meal);
   const isShort = useIsShortScreen();
+  const words = useTimeWords();
   const page = useRef<PageScrollHandle>(null);
   useLinkedWords(form);
 
@@ -43,10 +45,17 @@ export function MealEditor(meal: MealToEdit): ReactElement {
   const photos = <MealPhotos id={id} saved={saved} form={form} />;
   const suggestions = <FoodSuggestions form={form} />;
 
+  function title(): string {
+    if (saved) return t('editor.editTitle');
+    // The keyboard hides the time field, and a meal begun on an earlier day has only a guess there.
+    const when = meal.start.moment ? [words.dayAndTime(momentOf(form.settled))] : [];
+    return [t('editor.newTitle'), ...when].join(' · ');
+  }
+
   return (
     <PushedPage
       isForm
-      title={saved ? t('editor.editTitle') : t('editor.newTitle')}
+      title={title()}
       action={saved && <LogAgainButton meal={saved} />}
       footer={<SaveButtons onSave={form.save} onDelete={saved && form.remove} />}
     >

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { withText } from '@/domain/draft/draftFoods';
 import { MEAL_TEXT_LIMIT } from '@/domain/meal';
 import { TextField } from '@/shared/atoms/TextField';
 import { useIsShortScreen } from '@/shared/hooks/useIsShortScreen';
+import { TOUCH_SIZE } from '@/shared/theme/tokens';
 import type { MealForm } from '../hooks/useMealForm';
+
+const TWO_LINES = 72;
 
 interface MealTextProps {
   form: MealForm;
@@ -15,6 +18,7 @@ interface MealTextProps {
 export function MealText({ form, autoFocus }: MealTextProps): ReactElement {
   const { t } = useTranslation();
   const isShort = useIsShortScreen();
+  const { fontScale } = useWindowDimensions();
   const { text } = form.draft;
 
   return (
@@ -25,12 +29,8 @@ export function MealText({ form, autoFocus }: MealTextProps): ReactElement {
       placeholder={t('editor.text')}
       value={text}
       error={text.length > MEAL_TEXT_LIMIT ? t('editor.tooLong') : form.errors.text?.message}
-      style={isShort && styles.twoLines}
+      style={isShort && { minHeight: TOUCH_SIZE, maxHeight: TWO_LINES * fontScale }}
       onChangeText={(typed) => form.edit((draft) => withText(draft, typed, form.knownFoods))}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  twoLines: { minHeight: 48, maxHeight: 72 },
-});
