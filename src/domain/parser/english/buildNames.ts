@@ -1,7 +1,7 @@
 import { once } from '../once';
-import { describedAfter, foodsOf, listedFood } from './foodsOf';
+import { describedAfter, foodOf, foodsOf, listedFood } from './foodsOf';
 import { nameOf } from './nameOf';
-import { isFood, KEPT_IN_A_NAME, type Term } from './term';
+import { isFlavourWord, isFood, KEPT_IN_A_NAME, type Term } from './term';
 import { wordSetOf } from './wordList';
 import { SIZES } from './words/amounts';
 
@@ -69,13 +69,21 @@ function describeLastFood(built: Term[], run: readonly Term[], next?: Term): boo
   const food = built[built.length - 2];
   if (!isFood(food)) return false;
   const isBracketed = built[built.length - 1].name === '(' && next?.name === ')';
-  const described = run.some(isFood) ? kindOf(food, run, isBracketed) : describedAfter(food, run);
+  const described = withRemark(food, run, isBracketed);
   if (!described || described === food) return false;
   // In "toast, decaf" the decaf is a drink of its own.
   if (run[0].alone && !isBracketed && food.group !== 'drink' && !listedFood([described]))
     return false;
   built.splice(-2, 2, described);
   return true;
+}
+
+function withRemark(food: Term, remark: readonly Term[], isBracketed: boolean): Term | undefined {
+  const foods = remark.filter(isFood);
+  if (foods.length === 0) return describedAfter(food, remark);
+  // "Crisps, bacon flavor" has no bacon, but "tea, yogurt peach flavor" has a yogurt.
+  const isFlavour = isFlavourWord(remark[remark.length - 1]) && (isBracketed || foods.length === 1);
+  return isFlavour ? foodOf([...foodsOf(remark), food]) : kindOf(food, remark, isBracketed);
 }
 
 /** "Cheese, cheddar" is only cheddar, but "toast, avocado" is two foods. */

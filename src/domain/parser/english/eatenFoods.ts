@@ -1,4 +1,4 @@
-import { endOfClause, endOfLeftOut, endOfUneatenClause } from './reach';
+import { endOfClause, endOfLeftOut, endOfSubtracted, endOfUneatenClause } from './reach';
 import { foodsTakenBack, looksBack } from './takenBack';
 import { isFood, type Role, type Term } from './term';
 
@@ -20,6 +20,8 @@ export function eatenFoods(terms: readonly Term[]): Term[] {
 function nextToRead(terms: readonly Term[], index: number): number {
   const next = index + 1;
   switch (terms[index].role) {
+    case 'food':
+      return endOfSubtracted(terms, index);
     case 'without':
     case 'not':
       return endOfLeftOut(terms, next);

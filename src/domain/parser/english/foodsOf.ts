@@ -1,7 +1,7 @@
 import { lexicon } from './lexicon';
 import { nameOf } from './nameOf';
 import { isOneName, splitRun } from './splitRun';
-import { isFood, KEPT_IN_A_NAME, type Term } from './term';
+import { isFlavourWord, isFood, KEPT_IN_A_NAME, type Term } from './term';
 
 const LONG_WORD_IN_ING = /.{4}ing$/;
 
@@ -44,10 +44,10 @@ export function listedFood(terms: readonly Term[]): Term | undefined {
   return lexicon().foods.get(nameOf(terms));
 }
 
-function foodOf(terms: readonly Term[]): Term {
+export function foodOf(terms: readonly Term[]): Term {
   if (terms.length === 1 && terms[0].role === 'food') return terms[0];
   const role = terms.some((term) => term.role === 'food') ? 'food' : 'unknown';
-  const name = nameOf(terms);
+  const name = nameOf(terms.filter((term) => !isFlavourWord(term)));
   return lexicon().foods.get(name) ?? { ...terms[terms.length - 1], role, name };
 }
 
@@ -55,6 +55,8 @@ function isKept(run: readonly Term[], index: number): boolean {
   const { role, name } = run[index];
   // Without its brand, a "Nature Valley bar" would be only a bar.
   if (role === 'brand') return run[index + 1]?.name === 'bar';
+  // Before a food it is an amount: "half bar chocolate".
+  if (index === 0 && (name === 'bar' || name === 'loaf')) return !run.slice(1).some(isFood);
   // Before a food it is a verb: "reintroducing garlic".
   if (role === 'unknown' && LONG_WORD_IN_ING.test(name)) return run[index + 1]?.role !== 'food';
   if (role === 'form') return isFood(run[index - 1]);

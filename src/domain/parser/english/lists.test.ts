@@ -4,7 +4,7 @@ import { FOOD_LISTS } from './lists';
 import { parseEnglish } from './parseEnglish';
 import { entriesOf } from './wordList';
 import { FOOD_EMOJI } from './words/emoji';
-import { DISH_STYLES, FILLED_DISHES, FILLING_PAIRS } from './words/compounds';
+import { DISH_STYLES, EATEN_BY_THE_HANDFUL, FILLED_DISHES, FILLING_PAIRS } from './words/compounds';
 import { KINDS } from './words/kinds';
 import { AROUND_LEFT_OUT, AROUND_REPLACEMENT } from './words/uneaten';
 
@@ -27,6 +27,7 @@ it('lists no food twice', () => {
 it('builds longer names and emoji only from listed foods', () => {
   const lists = [
     DISH_STYLES,
+    EATEN_BY_THE_HANDFUL,
     FILLED_DISHES,
     FILLING_PAIRS,
     FOOD_EMOJI,

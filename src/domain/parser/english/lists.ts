@@ -11,6 +11,7 @@ import * as grammar from './words/grammar';
 import * as pantry from './words/pantry';
 import {
   CITIES_AND_COUNTRIES,
+  COMPANY,
   FIRST_NAMES,
   OUTINGS,
   PEOPLE,
@@ -74,7 +75,7 @@ export const ROLE_LISTS: Record<Exclude<Role, 'food' | 'unknown'>, string[]> = {
   emoji: [FOOD_EMOJI],
   brand: [brands.BRANDS],
   venue: [VENUES],
-  person: [PEOPLE, FIRST_NAMES],
+  person: [PEOPLE, COMPANY, FIRST_NAMES],
   ordinary: [
     uneaten.STILL_EATEN,
     OUTINGS,

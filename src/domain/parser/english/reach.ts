@@ -1,4 +1,5 @@
 // How far a word such as "without" or "wanted" reaches.
+import { MINUS } from './splitWords';
 import { isFood, type FoodGroup, type Role, type Term } from './term';
 
 /** What may stand between "didn't" and its food: "didn't really have any of the cake". */
@@ -49,7 +50,12 @@ export function endOfClause(terms: readonly Term[], start: number): number {
 export function endOfUneatenClause(terms: readonly Term[], start: number): number {
   let end = endOfClause(terms, start);
   while (isListGoingOn(terms, end)) end = endOfClause(terms, end + 1);
-  return isEatenAfterAll(terms, end) ? start : end;
+  if (isEatenAfterAll(terms, end)) return start;
+  // In "need the toilet after the curry", the curry was eaten.
+  const after = terms.slice(start, end).findIndex((term) => term.name === 'after');
+  return after >= 0 && isFood(terms[skipSmallWords(terms, start + after + 1)])
+    ? start + after
+    : end;
 }
 
 /** "The kids had pizza, chips and beans", but not "…pizza, soup for me" or "…, soup instead". */
@@ -94,6 +100,16 @@ export function endOfLeftOut(terms: readonly Term[], start: number): number {
     else if (link !== 'comma') return last + 1;
     index = next;
   }
+}
+
+/** Where the toppings of "burger -onions -pickles" end. After "-burger" the dashes are bullets. */
+export function endOfSubtracted(terms: readonly Term[], food: number): number {
+  let end = food + 1;
+  if (terms[food].group !== 'dish' || terms[food - 1]?.name === MINUS) return end;
+  while (terms[end]?.name === MINUS && TOPPINGS.has(terms[end + 1]?.group)) end += 2;
+  // "Salad -tomato, cucumber" lists what was in it.
+  const isList = terms[end]?.role === 'comma' && TOPPINGS.has(terms[end + 1]?.group);
+  return isList ? food + 1 : end;
 }
 
 /** What joins a food to the next one in a list, and where that one would stand. */

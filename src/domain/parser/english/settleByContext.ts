@@ -52,6 +52,8 @@ function settle(term: Term, near: Neighbours, hasFood: boolean): Term {
 
 function isPlace(term: Term, { earlier, before, hasDeterminer, after }: Neighbours): boolean {
   if (before?.role === 'at' || after?.role === 'venue') return true;
+  if (earlier?.role === 'venue' && (before?.name === 'called' || before?.name === 'named'))
+    return true;
   if (term.role === 'food') return false;
   if (before?.role !== 'in') return before?.role === 'from';
   // "Ham on a bolillo" is a bread, but "coffee before the seminar" and "lunch in Reykjavik" are not.

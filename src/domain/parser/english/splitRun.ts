@@ -1,10 +1,12 @@
 import { once } from '../once';
-import { isFood, type Ending, type Term } from './term';
+import { isFlavourWord, isFood, type Ending, type FoodGroup, type Term } from './term';
 import { wordSetOf } from './wordList';
-import { DISH_STYLES, FLAVOURING_DRINKS } from './words/compounds';
+import { DISH_STYLES, EATEN_BY_THE_HANDFUL, FLAVOURING_DRINKS } from './words/compounds';
 
 const styles = once(() => wordSetOf(DISH_STYLES));
 const flavouringDrinks = once(() => wordSetOf(FLAVOURING_DRINKS));
+const eatenByTheHandful = once(() => wordSetOf(EATEN_BY_THE_HANDFUL));
+const BESIDE_A_DISH = new Set<FoodGroup | undefined>(['dish', 'bread', 'snack', 'flavour']);
 const NEVER_IN_A_DRINK = /(?:sauce|dressing|gravy|ketchup|mustard|mayonnaise|salsa|vitamin)$/;
 
 // A longer run is a list of strange words, and splitting it keeps the time in line with the text.
@@ -51,13 +53,17 @@ function joins(term: Term, name: readonly Term[]): boolean {
   if (name.length === MOST_TERMS_IN_A_NAME) return false;
   if (!term.group || name[0].role === 'form') return true;
   if (name.some((other) => other.name === term.name)) return false;
+  if (isFlavourWord(name[0])) return !term.isPlural;
   if (name[0].role === 'link') return !name[0].name.endsWith('ed') || canCoat(term);
   if (!canDescribe(term, name[name.length - 1])) return false;
 
   const foods = name.filter(isFood).length;
   const { role, ending } = name[name.length - 1];
   if (role === 'unknown') return !name.some((other) => other.role === 'food');
-  return ending !== undefined && foods < ending.mostFoods && ending.after.includes(term.group);
+  if (!ending || foods >= ending.mostFoods) return false;
+  return (
+    ending.after.includes(term.group) || (eatenByTheHandful().has(term.name) && fits(term, ending))
+  );
 }
 
 /** "Honey glazed ham" is a dish, but "eggs glazed ham" and "coffee glazed donut" are lists. */
@@ -69,7 +75,7 @@ function canCoat({ name, group, isPlural }: Term): boolean {
 function canDescribe(food: Term, next: Term): boolean {
   if (next.group === 'drink' && NEVER_IN_A_DRINK.test(food.name)) return false;
   const isWholeDish = food.group === 'dish' && food.ending?.isDish && !food.name.endsWith(' salad');
-  return !food.isPlural && !(isWholeDish && (next.group === 'dish' || next.group === 'bread'));
+  return !food.isPlural && !(isWholeDish && BESIDE_A_DISH.has(next.group));
 }
 
 function isStyleOf(food: Term, { group }: Term): boolean {

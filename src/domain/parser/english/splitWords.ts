@@ -11,7 +11,9 @@ export interface Word {
 // A word with its apostrophes and hyphens, a number, a dash beside a space, or any other sign but
 // a quotation mark. The "free" of "gluten-free" is always a word of its own.
 const PIECES =
-  /\p{L}[\p{L}\p{M}]*(?:['-](?![Ff]ree)[\p{L}\p{M}]+)*|\d+(?:[.:/⁄]\d+)*%?| -|- |[^ '"“”„«»_-]/gu;
+  /\p{L}[\p{L}\p{M}]*(?:['-](?![Ff]ree)[\p{L}\p{M}]+)*|\d+(?:[.:/⁄]\d+)*%?| -(?!\p{L})|- |(?<!\S)-|[^ '"“”„«»_-]/gu;
+/** The stem of a dash that is stuck to the front of a word: "-onions". */
+export const MINUS = '−';
 const PLAIN_WORDS = /^[a-z ]+$/;
 const LONGEST_SYLLABLE = 3;
 
@@ -19,7 +21,8 @@ export function splitWords(text: string): Word[] {
   const words: Word[] = [];
   for (const piece of text.match(PIECES) ?? []) {
     const typed = piece.trim() || '\n';
-    if (typed.length > 1 && typed.includes('-')) words.push(...splitHyphens(typed));
+    if (piece === '-') words.push({ typed, stem: MINUS });
+    else if (typed.length > 1 && typed.includes('-')) words.push(...splitHyphens(typed));
     else words.push(toWord(typed));
   }
   return words;

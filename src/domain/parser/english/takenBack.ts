@@ -1,7 +1,12 @@
 // Words that rule out a food which came before them.
+import { once } from '../once';
 import { MOST_SMALL_WORDS, skipSmallWords, TOPPINGS } from './reach';
 import { isFood, type Role, type Term } from './term';
+import { wordSetOf } from './wordList';
+import { COMPANY } from './words/peopleAndPlaces';
 
+const company = once(() => wordSetOf(COMPANY));
+const PROVIDED = ['made', 'baked', 'bought', 'packed'];
 const PRONOUNS = ['it', 'them', 'mine'];
 const ALSO = ['it', 'too', 'also'];
 const ENDS_A_REMARK = new Set<Role | undefined>([undefined, 'stop', 'comma', 'bracket', 'and']);
@@ -38,11 +43,24 @@ function isDenied(terms: readonly Term[], not: number): boolean {
   return after?.name === 'at all' || (ENDS_A_REMARK.has(after?.role) && after?.name !== 'until');
 }
 
-/** "Made pasta for the kids, I had soup". With no such turn, the cook ate too. */
 function isMadeForOthers(terms: readonly Term[], person: number): boolean {
-  const before = terms[person - 1]?.role === 'determiner' ? person - 2 : person - 1;
+  const before = wordBefore(terms, person);
   if (terms[before]?.name !== 'for' || !isFood(terms[before - 1])) return false;
   const rest = terms.slice(person + 1, person + MOST_SMALL_WORDS);
+  if (rest.some((term) => term.role !== 'stop')) return isHavingAnotherFood(rest);
+
+  // "Made a cake for Anna", with nothing more said.
+  const verb = terms[wordBefore(terms, before - 1)]?.name;
+  return PROVIDED.includes(verb) && !company().has(terms[person].name);
+}
+
+/** The index of the word before a term, past an "a" or "the". */
+function wordBefore(terms: readonly Term[], index: number): number {
+  return terms[index - 1]?.role === 'determiner' ? index - 2 : index - 1;
+}
+
+/** The end of "made pasta for the kids, I had soup". */
+function isHavingAnotherFood(rest: readonly Term[]): boolean {
   const verb = rest.findIndex((term) => term.role === 'eating');
   const isMyTurn = verb > 0 && rest.slice(0, verb).some((term) => term.name === 'i');
   const food = skipSmallWords(rest, verb + 1);

@@ -95,3 +95,8 @@ export const KEPT_IN_A_NAME = new Set<Role>([
 export function isFood(term: Term | undefined): boolean {
   return term?.role === 'food' || term?.role === 'unknown';
 }
+
+/** The link in "lime flavored water", which ties two foods together but is no part of their name. */
+export function isFlavourWord({ role, name }: Term): boolean {
+  return role === 'link' && (name === 'flavored' || name === 'flavor');
+}

@@ -34,7 +34,9 @@ platter, katori, layer, batch, variety, assortment, selection, mixture, combinat
 quantity, capsule, tablet, pill, pump, spray, stem, pod, cob, kernel, halve, shaving, tumbler,
 goblet, schooner, dram, ramekin, saucer, cupful, glassful, teaspoonful, tablespoonful, smidge,
 smidgen, tad, morsel, scattering, smattering, swirl, slug, spot of, mound, row, baggie, canister,
-six pack, second helping, rasher of, rack, filet of, pearl, stick of
+six pack, second helping, rasher of, rack, filet of, pearl, stick of, array, barrel, baton, circle,
+disc, duo, keg, matchstick, medallion, medley, niblet, rectangle, ribbon, shred, tidbit, triangle,
+trio
 `;
 
 /** What a calorie tracker writes beside a food. */

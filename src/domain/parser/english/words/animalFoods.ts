@@ -18,11 +18,14 @@ bone marrow, meatball, patty, nugget, cutlet, chop, breast, thigh, wing, hot win
 tenderloin, shank, carnitas, carne asada, barbacoa, al pastor, char siu, charcuterie,
 buffalo chicken, bbq chicken, turkey leg, duck leg, frog leg, leg of lamb, chicken feet,
 chicken apple sausage, canadian bacon, ham hock, pork butt, chuck roast, new york strip = ny strip,
-porterhouse, cornish hen, guinea fowl, partridge, sweetbread, chitlins, boudin, longganisa, sucuk,
-lap cheong, chashu, vienna sausage, black forest ham, honey ham, burger patty = hamburger patty,
-beef brisket, beef sirloin, pork carnitas, turkey pepperoni, turkey ham, beef frank, beef salami,
-beef tip, beef cheek, beef chuck, cube steak, round steak, lamb leg, lamb neck, lamb shoulder,
-pig ear, pig feet, horse meat, turkey meatball, turkey sausage, chicken sausage, pork sausage
+porterhouse, cornish hen = cornish game hen, guinea fowl, partridge, sweetbread, chitlins, boudin,
+longganisa, sucuk, lap cheong, chashu, vienna sausage, black forest ham, honey ham,
+burger patty = hamburger patty, beef brisket, beef sirloin, pork carnitas, turkey pepperoni,
+turkey ham, beef frank, beef salami, beef tip, beef cheek, beef chuck, cube steak, round steak,
+lamb leg, lamb neck, lamb shoulder, pig ear, pig feet, horse meat, turkey meatball, turkey sausage,
+chicken sausage, pork sausage, ground chuck, ground round, top round, bottom round, eye of round,
+london broil, stew meat, game meat, luncheon meat, blood sausage, head cheese, turkey dog,
+chicken mayo
 `;
 
 export const SEAFOOD = `
@@ -35,7 +38,8 @@ kipper, whitebait, whiting, carp, perch, pike, walleye, pomfret, eel, unagi, shr
 king prawn, tiger prawn, scampi, langoustine, crab, crab leg, crab stick, imitation crab, surimi,
 lobster, crayfish, crawfish, clam, mussel, oyster, scallop, cockle, whelk, abalone, squid, calamari,
 octopus, cuttlefish, sea urchin, roe, caviar, escargot, snail, fish finger, fish stick, fish cake,
-crab cake, tuna mayo, king crab, snow crab, soft shell crab, fish head
+crab cake, tuna mayo, king crab, snow crab, soft shell crab, fish head, lemon sole, orange roughy,
+rockfish, sea cucumber, popcorn shrimp, prawn mayo
 `;
 
 export const EGGS = `
@@ -49,12 +53,14 @@ export const CHEESES = `
 cheese, cheddar = cheddar cheese, mozzarella = mozzarella cheese, feta = feta cheese,
 parmesan = parmesan cheese = parmigiano reggiano, brie, gouda, ricotta, provolone, halloumi,
 camembert, edam, gruyere, emmental, swiss cheese, american cheese, blue cheese = bleu cheese,
-stilton, gorgonzola, roquefort, goat cheese, chevre, cream cheese, cottage cheese, string cheese,
+stilton, gorgonzola, roquefort, goat cheese, chevre, cream cheese,
+cottage cheese = small curd cottage cheese = large curd cottage cheese, string cheese,
 cheese stick = mozzarella cheese stick, cheese curd, mascarpone, burrata, bocconcini, pecorino,
 romano, asiago, grana padano, manchego, comte, havarti, muenster, colby, colby jack, monterey jack,
 pepper jack, jack cheese, fontina, taleggio, jarlsberg, red leicester, wensleydale, paneer, queso,
 queso fresco, cotija, quark, labneh, soft cheese, nacho cheese, babybel, boursin, laughing cow,
-velveeta, dairylea, soy cheese, cashew cheese, whole milk mozzarella, whole milk ricotta
+velveeta, dairylea, soy cheese, cashew cheese, whole milk mozzarella, whole milk ricotta,
+farmer cheese, pimento cheese, processed cheese, kraft singles
 `;
 
 export const DAIRY = `
@@ -64,5 +70,5 @@ half and half, creamer, coffee creamer, buttermilk, condensed milk, evaporated m
 yogurt, greek yogurt, soy yogurt, coconut yogurt, skyr, curd, dahi, fromage frais, coconut cream,
 cool whip, foam, cold foam, lactose, whole milk yogurt, whole milk greek yogurt, almond milk yogurt,
 oat milk yogurt, coconut milk yogurt, oat milk creamer, almond milk creamer,
-i can't believe it's not butter, coffee yogurt, goat milk yogurt
+i can't believe it's not butter, coffee yogurt, goat milk yogurt, butter substitute
 `;

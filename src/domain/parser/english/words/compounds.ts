@@ -31,15 +31,22 @@ pasty, pie, tart, crumble, muffin, scone, smoothie, taco, enchilada, wonton, emp
 
 /** Dishes that can also come first, as a way to cook the next food: "curry chicken". */
 export const DISH_STYLES = `
-roast, curry, red curry, green curry, stir fry, stew, mash, scramble, tempura, katsu, sushi,
-hibachi, satay, masala, tikka, adobo, bulgogi, taco, fajita, gyro, shawarma, doner, hamburger,
-parmesan, coconut
+roast, curry, red curry, green curry, stir fry, stew, scramble, tempura, katsu, sushi, hibachi,
+satay, masala, tikka, adobo, bulgogi, taco, fajita, gyro, shawarma, doner, hamburger, parmesan,
+coconut
 `;
 
 /** Drinks that also flavour a food: "rum cake", "matcha cookie". */
 export const FLAVOURING_DRINKS = `
 rum, bourbon, whiskey, brandy, amaretto, baileys, kahlua, limoncello, sherry, guinness, champagne,
 tequila, matcha, green tea, earl grey, chai, mocha, eggnog
+`;
+
+/** Nobody eats just one of these, so in the singular they describe the next food: "cherry yogurt". */
+export const EATEN_BY_THE_HANDFUL = `
+berry, strawberry, blueberry, raspberry, blackberry, cranberry, blackcurrant, cherry, raisin,
+sultana, nut, almond, walnut, pecan, hazelnut, pistachio, cashew, peanut, lentil, chickpea, bean,
+black bean, pea, prawn
 `;
 
 /** Ordinary English words that are also common in the names of dishes, mostly in other tongues. */

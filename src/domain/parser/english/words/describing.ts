@@ -24,7 +24,7 @@ swedish, german, belgian, dutch, polish, russian, spanish, portuguese, american,
 brazilian, jamaican, asian, tuscan, sicilian, southwest = southwestern, california, tropical,
 sweet and sour, hot and sour, salt and vinegar, sour cream and onion, cookies and cream, cream of,
 three bean, four cheese, three cheese, meat lovers, deep dish, thin crust, cool ranch, new york,
-pan de, pan con, steel cut, honey roasted, beer battered
+pan de, pan con, steel cut, honey roasted, beer battered, imitation, mock, malted
 `;
 
 /** A cuisine stays before a food, and alone it is the meal: "had Thai" gives thai food. */
@@ -52,7 +52,8 @@ export const MEANINGS_ALONE = {
 export const FORMS = `
 powder, paste, extract, puree, concentrate, mix, bake, bowl, ball, bite, flake, puff, ring, cluster,
 crumb, shell, skin, peel, zest, root, heart, shoot, melt, fry, crunch, finger, straw, twist, cone,
-dough, batter, crust, base, isolate, husk, drink, club, skillet, popper, curl, wheel, stick
+dough, batter, crust, base, isolate, husk, drink, club, skillet, popper, curl, wheel, stick, chew,
+alternative
 `;
 
 /** How a food was cooked, cut or sold. These go, so that the food keeps one name. */
@@ -62,29 +63,29 @@ toasted, steamed, boiled, poached, sauteed, saute, seared, pan-seared, pan-fried
 braised, stewed, simmered, blanched, blackened, barbecued, microwaved, microwave, reheated, heated,
 warmed, cooked, uncooked, precooked, undercooked, overcooked, slow-cooked, home-cooked,
 home cooking, raw, rare, medium-rare, well-done, burnt, melted, caramelized, caramelised, marinated,
-seasoned, unseasoned, spiced, flavored, flavor, unflavored, buttered, dressed, topped, sliced,
-diced, chopped, minced, grated, shredded, crushed, ground, cubed, halved, quartered, shaved,
-crumbled, flaked, slivered, smashed, pureed, blended, peeled, unpeeled, pitted, shelled, trimmed,
-drained, rinsed, soaked, wilted, squeezed, pressed, brewed, beaten, softened, cracked, julienned,
-spiralized, scrambled, hard-boiled, soft-boiled, over easy, over medium, over hard, sunny side up,
-al dente, on the rocks, mixed, assorted, frozen, thawed, chilled, canned, tinned, jarred, bottled,
-boxed, packaged, instant, ready-made, premade, pre, store-bought, shop-bought, homemade, home-made,
-handmade, homegrown, homestyle, leftover, left over, fresh, freshly, organic, natural, all natural,
-free-range, cage-free, grass-fed, wild-caught, farmed, local, seasonal, boneless, skinless,
-seedless, bone-in, skin-on, lean, unsalted, low-sodium, reduced-sodium, low-salt, low-calorie,
-low-cal, light, lite, skinny, plain, original, classic, traditional, whole, baby, mini, thin, thick,
-thinly, thickly, finely, coarsely, lightly, ripe, unripe, overripe, hot, cold, warm, lukewarm,
-ice cold, dry, soft, hard, firm, smooth, crunchy, crispy, chunky, chewy, crusty, fluffy, runny,
-mild, strong, weak, sharp, mature, aged, virgin, extra virgin, pure, enriched, fortified, style,
-brand, type, cut, draft, draught, neat, takeaway, takeout, take-out, take-away, fillet, filet,
-blend, no-bake, no-cook, no-knead, zero calorie, no calorie, no salt added, calorie-free,
-canned in water, in brine, pan-roasted, pan-grilled, fire-roasted, wood-fired, flame-grilled,
-slow-roasted, twice-baked, sous vide, cold-pressed, air-popped, stone-ground, old-fashioned,
-quick-cook, pasture-raised, antibiotic-free, guilt-free, meal prep, mealprep, rotisserie, deli,
-extra lean, extra firm, extra sharp, part-skim, rasher, zero carb, protein-packed, triple zero,
-double zero, zero percent, zero fat, non-spicy, unenriched, unbleached, ready-to-eat, heat and eat,
-thick-cut, thin-cut, center-cut, crinkle-cut, hand-cut, french cut, oven-ready, stove top,
-gas station
+seasoned, unseasoned, spiced, unflavored, buttered, dressed, topped, sliced, diced, chopped, minced,
+grated, shredded, crushed, ground, cubed, halved, quartered, shaved, crumbled, flaked, slivered,
+smashed, pureed, blended, peeled, unpeeled, pitted, shelled, trimmed, drained, rinsed, soaked,
+wilted, squeezed, pressed, brewed, beaten, softened, cracked, julienned, spiralized, scrambled,
+hard-boiled, soft-boiled, over easy, over medium, over hard, sunny side up, al dente, on the rocks,
+mixed, assorted, frozen, thawed, chilled, canned, tinned, jarred, bottled, boxed, packaged, instant,
+ready-made, premade, pre, store-bought, shop-bought, homemade, home-made, handmade, homegrown,
+homestyle, leftover, left over, fresh, freshly, organic, natural, all natural, free-range,
+cage-free, grass-fed, wild-caught, farmed, local, seasonal, boneless, skinless, seedless, bone-in,
+skin-on, lean, unsalted, low-sodium, reduced-sodium, low-salt, low-calorie, low-cal, light, lite,
+skinny, plain, original, classic, traditional, whole, baby, mini, thin, thick, thinly, thickly,
+finely, coarsely, lightly, ripe, unripe, overripe, hot, cold, warm, lukewarm, ice cold, dry, soft,
+hard, firm, smooth, crunchy, crispy, chunky, chewy, crusty, fluffy, runny, mild, strong, weak,
+sharp, mature, aged, virgin, extra virgin, pure, enriched, fortified, style, brand, type, cut,
+draft, draught, neat, takeaway, takeout, take-out, take-away, fillet, filet, blend, no-bake,
+no-cook, no-knead, zero calorie, no calorie, no salt added, calorie-free, canned in water, in brine,
+pan-roasted, pan-grilled, fire-roasted, wood-fired, flame-grilled, slow-roasted, twice-baked,
+sous vide, cold-pressed, air-popped, stone-ground, old-fashioned, quick-cook, pasture-raised,
+antibiotic-free, guilt-free, meal prep, mealprep, rotisserie, deli, extra lean, extra firm,
+extra sharp, part-skim, rasher, zero carb, protein-packed, triple zero, double zero, zero percent,
+zero fat, non-spicy, unenriched, unbleached, ready-to-eat, heat and eat, thick-cut, thin-cut,
+center-cut, crinkle-cut, hand-cut, french cut, oven-ready, stove top, gas station, long grain,
+short grain
 `;
 
 /** What the eater thought of it. These go too. */
@@ -104,5 +105,5 @@ succulent, tepid, underdone, underwhelming, zingy, icy, mega, miniature, generic
 /** Words that tie the foods on both sides into one name: "honey glazed ham", "pan de yuca". */
 export const LINKS = `
 glazed, battered, crusted, stuffed, wrapped, covered, coated, filled, infused, de, del, con, al,
-alla, a la, au, aux, di, du, en
+alla, a la, au, aux, di, du, en, flavored, flavor
 `;

@@ -28,7 +28,7 @@ pregnant, allergic, intolerant, trigger, bm, bms, bristol, abdomen, abdominal, c
 intestinal, rectal, pelvic, bladder, gallbladder, bile, mucus, spasm, twinge, pang, belch, hiccup,
 retch, barf, gerd, sibo, gastro, gastritis, diverticulitis, ulcer, hernia, hemorrhoid, haemorrhoid,
 fissure, tenesmus, stoma, bug, virus, covid, noro, fog, eczema, hive, acne, insomnia, pms, ovulate,
-sinus, phlegm, jitters, lethargic, bleed, pee, wee, butt, bum, gi, uc, gp, ct scan, scan
+sinus, phlegm, jitters, lethargic, bleed, pee, wee, butt, bum, gi, uc, gp, ct scan, scan, hypo
 `;
 
 export const MEDICINES = `
@@ -38,7 +38,7 @@ famotidine, omeprazole, lansoprazole, pantoprazole, prilosec, nexium, ppi, imodi
 buscopan, mebeverine, bentyl, dicyclomine, simethicone, beano, enzyme, digestive enzyme, lactase,
 lactaid pill, lactaid tablet, miralax, movicol, laxido, dulcolax, colace, lactulose, linzess, enema,
 zofran, mesalamine, prednisone, budesonide, humira, steroid, antibiotic, amoxicillin, rifaximin,
-antihistamine, benadryl, zyrtec, insulin, metformin, ozempic
+antihistamine, benadryl, zyrtec, insulin, metformin, ozempic, bolus
 `;
 
 export const CHAT = `

@@ -1,12 +1,12 @@
 export const COFFEES = `
-coffee, black coffee, white coffee, decaf coffee, iced coffee = ice coffee, filter coffee,
-drip coffee, turkish coffee, bulletproof coffee, cold brew = cold brew coffee, nitro cold brew,
-pour over, espresso, ristretto, lungo, doppio, americano = caffe americano, long black,
-latte = caffe latte = cafe latte, oat latte = oat milk latte = oatmilk latte,
-soy latte = soy milk latte, chai latte, matcha latte, pumpkin spice latte = psl, flat white,
-cappuccino, cortado, macchiato, mocha, frappe, frappuccino = frap, affogato, café au lait,
-café con leche, nescafe, nespresso, hazelnut coffee, milk coffee, kopi, oat flat white,
-oat cappuccino, red eye, short black
+coffee = dark roast = dark roast coffee = medium roast coffee = light roast coffee, black coffee,
+white coffee, decaf coffee, iced coffee = ice coffee, filter coffee, drip coffee, turkish coffee,
+bulletproof coffee, cold brew = cold brew coffee, nitro cold brew, pour over, espresso, ristretto,
+lungo, doppio, americano = caffe americano, long black, latte = caffe latte = cafe latte,
+oat latte = oat milk latte = oatmilk latte, soy latte = soy milk latte, chai latte, matcha latte,
+pumpkin spice latte = psl, flat white, cappuccino, cortado, macchiato, mocha, frappe,
+frappuccino = frap, affogato, café au lait, café con leche, nescafe, nespresso, hazelnut coffee,
+milk coffee, kopi, oat flat white, oat cappuccino, red eye, short black, dirty chai
 `;
 
 export const TEAS = `
@@ -16,7 +16,7 @@ english breakfast tea, breakfast tea, oolong tea = oolong, darjeeling tea = darj
 rooibos tea = rooibos, chamomile tea = chamomile = camomile = camomile tea, peppermint tea,
 mint tea, ginger tea, jasmine tea, fennel tea, barley tea, senna tea, dandelion tea, licorice tea,
 pu-erh, sencha, genmaicha, hojicha, matcha = matcha tea, chai = chai tea, masala chai, yerba mate,
-london fog, kombucha, tisane, arnold palmer, teh tarik
+london fog, kombucha, tisane, arnold palmer, teh tarik, masala tea, oolong milk tea, taro milk tea
 `;
 
 export const MILKS = `
@@ -25,9 +25,10 @@ full-fat milk, 2% milk = 2 percent milk = two percent milk,
 1% milk = 1 percent milk = one percent milk, raw milk, cow's milk, goat milk, toned milk, oat milk,
 soy milk, almond milk, coconut milk, rice milk, cashew milk, hemp milk, pea milk, nut milk,
 plant milk, chocolate milk, strawberry milk, golden milk, lactaid, hot chocolate = hot cocoa,
-horlicks, ovaltine, milo, nesquik, bournvita, eggnog, kefir, lassi, ayran, chaas, yakult, actimel,
-drinking yogurt, milkshake, shake, protein shake, smoothie, green smoothie, horchata, atole, huel,
-soylent, ensure, slimfast, muscle milk, banana milk, flax milk, lactaid milk
+horlicks, ovaltine, milo, nesquik, bournvita, eggnog, kefir = milk kefir, lassi, ayran, chaas,
+yakult, actimel, drinking yogurt, milkshake, shake, protein shake, smoothie, green smoothie,
+horchata, atole, huel, soylent, ensure, slimfast, muscle milk, banana milk, flax milk, lactaid milk,
+malted milk, water kefir, instant breakfast
 `;
 
 export const SOFT_DRINKS = `
@@ -48,7 +49,7 @@ slushie = slushy, slurpee, agua fresca, mocktail, shirley temple, sikhye, kvass,
 cherry coke, orange soda, sugarcane juice, nimbu pani, green drink, protein drink, cold drink,
 pink drink, electrolyte drink, non-alcoholic beer = no alcohol beer = zero alcohol beer = na beer,
 5-hour energy, baja blast, body armor, rockstar, sunny d, hi-c, yoo-hoo, sierra mist, mello yello,
-big red, sparkling ice, liquid death, up and go
+big red, sparkling ice, liquid death, up and go, blackcurrant squash, refresher
 `;
 
 export const ALCOHOL = `
@@ -67,5 +68,5 @@ aperol spritz, bloody mary, piña colada, mai tai, moscow mule, whiskey sour, hi
 paloma, caipirinha, hot toddy, long island iced tea, mixed drink, white russian, black russian,
 dark and stormy, sex on the beach, tom collins, sea breeze, lemon drop, french 75, tequila sunrise,
 sloe gin, black and tan, wild turkey, grey goose, crown royal, southern comfort, captain morgan,
-jim beam, angry orchard, sam adams
+jim beam, angry orchard, sam adams, malt liquor, wine cooler
 `;

@@ -8,7 +8,7 @@ const INGREDIENTS: FoodGroup[] = [...SAVOURY, 'fruit', 'grain', 'dairy'];
 export const ENDINGS: (Ending & { words: string })[] = [
   {
     words: `sandwich, wrap, sub, hoagie, panini, toastie, butty, burger, cheeseburger, slider,
-      burrito, burrito bowl, taco, quesadilla, enchilada, pizza, calzone`,
+      hot pocket, burrito, burrito bowl, taco, quesadilla, enchilada, pizza, calzone`,
     after: [...SAVOURY, 'dish'],
     aloneAfter: ['fruit', 'grain', 'bread', 'dairy', 'sweet'],
     mostFoods: 5,
@@ -43,7 +43,7 @@ export const ENDINGS: (Ending & { words: string })[] = [
     words: `cake, pie, tart, muffin, pancake, waffle, crepe, scone, cookie, biscuit, brownie,
       cupcake, cheesecake, donut, pastry, danish, strudel, turnover, crumble, cobbler, pudding,
       mousse, loaf, ice cream, gelato, sorbet, sundae, parfait, fudge, flapjack, candy, popsicle,
-      mochi`,
+      mochi, wafer, mcflurry`,
     after: SWEET,
     aloneAfter: ['vegetable', 'grain', 'dairy', 'cheese', 'protein', 'sweet'],
     mostFoods: 4,
@@ -65,11 +65,12 @@ export const ENDINGS: (Ending & { words: string })[] = [
   {
     words: `sauce, dressing, vinaigrette, seasoning, marinade, glaze, dip, spread, topping,
       filling, gravy, broth, stock, oil, vinegar, flour, starch, seed, frosting, icing, creamer,
-      patty, nugget, cutlet, crisps, meat sauce, cream sauce, cheese sauce`,
+      patty, nugget, cutlet, meat sauce, cream sauce, cheese sauce, salad dressing`,
     after: ['flavour', 'nut'],
     aloneAfter: [...INGREDIENTS, 'dish', 'sweet'],
     mostFoods: 4,
   },
+  { words: 'crisps', after: ['flavour', 'nut'], aloneAfter: INGREDIENTS, mostFoods: 4 },
   {
     words:
       'chop, breast, thigh, wing, drumstick, rib, loin, tenderloin, shank, liver, mince, jerky, meat, roe',
@@ -78,7 +79,14 @@ export const ENDINGS: (Ending & { words: string })[] = [
     mostFoods: 3,
   },
   {
-    words: 'roll, bun, bagel, baguette, croissant, flatbread',
+    words: `bhuna, balti, madras, jalfrezi, dhansak, rogan josh, karahi, tikka, kofta, satay,
+      rendang, adobo, schnitzel, souvlaki, goulash, taquito, flauta, bao, bap, barm`,
+    after: ['protein'],
+    aloneAfter: SAVOURY,
+    mostFoods: 3,
+  },
+  {
+    words: 'roll, bun, bagel, baguette, ciabatta, croissant, flatbread, pita',
     after: [],
     aloneAfter: [...INGREDIENTS, 'dish', 'bread'],
     mostFoods: 4,
@@ -98,7 +106,7 @@ export const ENDINGS: (Ending & { words: string })[] = [
     mostFoods: 2,
   },
   {
-    words: 'bread, toast, tortilla, pita, naan, roti, focaccia, cracker, chips, pretzel, popcorn',
+    words: 'bread, toast, tortilla, naan, roti, focaccia, cracker, chips, pretzel, popcorn',
     after: [],
     aloneAfter: ['vegetable', 'fruit', 'nut', 'grain', 'flavour', 'cheese', 'bread'],
     mostFoods: 3,
@@ -106,7 +114,8 @@ export const ENDINGS: (Ending & { words: string })[] = [
   {
     words: `yogurt, kefir, skyr, oats, oatmeal, granola, muesli, chocolate, cream, cream cheese,
       butter, syrup, tea, chai, soda, seltzer, sparkling water, margarita, martini, mojito,
-      protein shake, protein bar, granola bar, protein powder, whey, whey protein`,
+      protein shake, protein bar, granola bar, protein powder, whey, whey protein, pea protein,
+      soy protein, casein`,
     after: [],
     aloneAfter: SWEET,
     mostFoods: 3,
@@ -148,7 +157,8 @@ export const ENDINGS: (Ending & { words: string })[] = [
   },
   {
     words: `nectar, cordial, punch, slushie, fanta, snapple, kool-aid, gatorade, powerade, la croix,
-      white claw, schnapps, liqueur, daiquiri, gelatin, cheerios, special k, mini-wheats`,
+      white claw, schnapps, liqueur, daiquiri, gelatin, cheerios, special k, mini-wheats,
+      refresher`,
     after: [],
     aloneAfter: ['fruit', 'flavour'],
     mostFoods: 3,

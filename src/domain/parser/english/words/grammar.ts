@@ -14,7 +14,7 @@ incl
 export const LIST_MARKS = `•, ·, *, |, >, →, ▪, ◦, ‣, ●, 、, \\, followed by`;
 
 /** Signs that set a remark or a label apart. */
-export const BRACKETS = `(, ), [, ], {, }, :, –, —`;
+export const BRACKETS = `(, ), [, ], {, }, :, –, —, −`;
 
 /** What ends a clause, and with it the reach of a "no". */
 export const STOPS = `

@@ -35,4 +35,5 @@ export const KINDS = [
     foods: 'big mac, whopper, quarter pounder, mcchicken, filet-o-fish, reuben, sub, panini',
   },
   { kinds: 'squash', foods: 'zucchini' },
+  { kinds: 'juice', foods: 'v8, capri sun, ribena, sunny d' },
 ];

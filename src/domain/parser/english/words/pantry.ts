@@ -14,7 +14,7 @@ ragi, jowar, bajra, besan, rava, maize, breadcrumb, panko, granola, muesli, cere
 tomato rice, mushroom rice, egg rice, dirty rice, yellow rice, spanish rice, mexican rice, red rice,
 arborio rice, kamut, einkorn, kasha, farina, fonio, masa, atta, arrowroot, wheat berry,
 almond flour, rice flour, oat flour, corn flour, wheat flour, rice paper, almond meal,
-flaxseed meal = flax meal, wheat bran, rice bran, corn grits, cheese grits, hominy grits
+flaxseed meal = flax meal, wheat bran, rice bran, corn grits, cheese grits, hominy grits, gram flour
 `;
 
 export const PASTA_AND_NOODLES = `
@@ -22,7 +22,8 @@ pasta, spaghetti, penne = penne pasta, fusilli, rigatoni, macaroni, elbow macaro
 fettuccine, tagliatelle, pappardelle, farfalle, bow tie pasta, angel hair pasta = angel hair,
 rotini, ziti, orzo, orecchiette, bucatini, cavatappi, vermicelli, gnocchi, spaetzle, noodle,
 egg noodle, rice noodle, glass noodle, instant noodle, cup noodle, pot noodle, udon = udon noodle,
-soba = soba noodle, somen, shirataki, zoodle = zucchini noodle, lentil pasta, chickpea pasta
+soba = soba noodle, somen, shirataki, zoodle = zucchini noodle, lentil pasta, chickpea pasta,
+pasta shell = shell pasta
 `;
 
 export const BREADS = `
@@ -34,10 +35,11 @@ bread roll, dinner roll, kaiser roll, bun, bap, english muffin, crumpet, croissa
 pita = pita bread, naan = naan bread, roti, chapati, phulka, paratha, puri, bhatura, kulcha, thepla,
 papad, poppadom = papadum, flatbread, lavash, injera, tortilla, corn tortilla, flour tortilla,
 arepa, matzo, breadstick, crouton, crostini, crispbread, rusk, loaf, texas toast, melba toast,
-yorkshire pudding, stuffing, mantou, pandesal, simit, bannock, pav, burger bun = hamburger bun,
-hot dog bun, sandwich bread, sandwich thins, sub roll, taco shell, pizza crust, pizza dough,
-butter naan, bolillo, lefse, farl, barm, bloomer, khobz, melon pan, fry bread, tiger bread,
-tea bread
+yorkshire pudding, stuffing = bread stuffing, mantou, pandesal, simit, bannock, pav,
+burger bun = hamburger bun, hot dog bun, sandwich bread, sandwich thins, sub roll, taco shell,
+pizza crust, pizza dough, butter naan, bolillo, lefse, farl, barm, bloomer, khobz, melon pan,
+fry bread, tiger bread, tea bread, hoagie roll, pretzel bun, milk bread, dough ball,
+cornbread stuffing = cornbread dressing
 `;
 
 export const HERBS_AND_SPICES = `
@@ -53,7 +55,8 @@ nutritional yeast, baking powder, baking soda, gelatin, pandan, ube, chipotle, w
 garlic powder, onion powder, mustard seed, fennel seed, juniper, sorrel, chervil, shiso,
 ras el hanout, berbere, herbes de provence, chaat masala, ajwain, amchur, haldi, rose water,
 liquid smoke, xanthan gum, pectin, agar, cream of tartar, ginseng, old bay,
-everything bagel seasoning = everything but the bagel seasoning, taco seasoning
+everything bagel seasoning = everything but the bagel seasoning, taco seasoning, moringa, rose hip,
+lemon balm, raspberry leaf, vanilla bean, key lime, salt substitute
 `;
 
 export const CONDIMENTS = `
@@ -79,7 +82,8 @@ rice vinegar, avocado oil, truffle oil, rapeseed oil, grapeseed oil, palm oil, m
 mango pickle, tomato paste, bean dip, spinach dip, onion dip, remoulade, romesco, gremolata, toum,
 zhug, muhammara, nuoc cham, shoyu, kecap manis, doubanjiang, a1 sauce, branston pickle, shortening,
 tallow, suet, duck fat, bacon fat = bacon grease, pickle relish, pineapple salsa, peach salsa,
-special sauce, fry sauce
+special sauce, fry sauce, onion gravy, mint sauce, bread sauce, pepper sauce, peppercorn sauce,
+garlic sauce, peanut sauce, yum yum sauce
 `;
 
 export const SWEETENERS = `
@@ -89,7 +93,8 @@ stevia, splenda, sucralose, aspartame, xylitol, sorbitol, erythritol, monk fruit
 marmalade, preserve, compote, lemon curd, nutella, biscoff, caramel, salted caramel, butterscotch,
 toffee, dulce de leche, chocolate, dark chocolate, milk chocolate, white chocolate, chocolate chip,
 frosting, icing, sprinkles, red velvet, pancake syrup, corn syrup, simple syrup, chocolate syrup,
-palm sugar, allulose, truvia, sweet and low, coffee bean, espresso bean
+palm sugar, allulose, truvia, sweet and low, coffee bean, espresso bean, sugar substitute,
+rice syrup, cookie butter, java chip
 `;
 
 export const SUPPLEMENTS = `
@@ -98,5 +103,6 @@ whey, whey protein, pea protein, casein, collagen = collagen peptide, creatine,
 psyllium = psyllium husk, metamucil, inulin, spirulina, wheatgrass, fish oil, omega 3, vitamin,
 multivitamin, vitamin c, vitamin d = vitamin d3, vitamin b12, magnesium, zinc, electrolyte,
 supplement, bcaa, maca, ashwagandha, greens powder, fiber supplement, cod liver oil, vitamin b,
-vitamin b6, vitamin e, vitamin k, soy protein, emergen-c, benefiber, fybogel
+vitamin b6, vitamin e, vitamin k, soy protein, emergen-c, benefiber, fybogel, hemp protein,
+rice protein, glucose tablet = glucose tab, fiber gummy
 `;

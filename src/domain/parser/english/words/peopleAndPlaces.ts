@@ -1,17 +1,26 @@
 export const PEOPLE = `
-he, she, they, everyone, everybody, everyone else, someone, somebody, nobody, no one, people, mom,
-mum, mommy, mummy, mama, mother, dad, daddy, papa, father, parent, grandma, grandmother, granny,
-gran, nan, nana, grandpa, grandad, granddad, grandfather, grandparent, sister, sis, brother, bro,
-sibling, aunt, auntie, aunty, uncle, cousin, niece, nephew, son, daughter, kid, child, children,
-toddler, wife, husband, hubby, spouse, partner, boyfriend, girlfriend, my gf, fiance, fiancee,
-in-law, family, relative, friend, bestie, buddy, pal, mate, roommate, roomie, flatmate, housemate,
-neighbor, neighbour, colleague, coworker, co-worker, boss, manager, client, customer, team,
-classmate, teacher, student, guest, host, doctor, dentist, nurse, dietitian, waiter, waitress, chef,
-barista, guy, girl, boy, lad, man, men, woman, women, lady, folk, dog, cat, nonna, abuela, oma, opa,
-grandson, granddaughter, grandkid, stepdad, stepmom, mil, fam, kiddo, teen, twin, nanny, crew, gang,
+he, she, they, everyone else, someone, somebody, nobody, no one, mom, mum, mommy, mummy, mama,
+mother, dad, daddy, papa, father, grandma, grandmother, granny, gran, nan, nana, grandpa, grandad,
+granddad, grandfather, grandparent, sister, sis, brother, bro, sibling, aunt, auntie, aunty, uncle,
+cousin, niece, nephew, son, daughter, child, toddler, wife, husband, hubby, spouse, partner,
+boyfriend, girlfriend, my gf, fiance, fiancee, in-law, relative, bestie, buddy, pal, mate, roommate,
+roomie, flatmate, housemate, neighbor, neighbour, colleague, coworker, co-worker, boss, manager,
+client, customer, classmate, teacher, student, host, doctor, dentist, nurse, dietitian, waiter,
+waitress, chef, barista, guy, girl, boy, lad, man, men, woman, women, lady, dog, cat, nonna, abuela,
+oma, opa, grandson, granddaughter, grandkid, stepdad, stepmom, mil, kiddo, teen, twin, nanny,
 landlord, nutritionist, therapist, doc, trainer, coach, the others, bartender, butcher, cashier,
 companion, employee, employer, gal, grandchild, grandchildren, intern, professor, supervisor,
-teammate, teenager
+teammate, teenager, actor, agent, artist, athlete, author, bachelor, bride, captain, citizen, clerk,
+counselor, director, eldest, engineer, gentleman, groom, infant, instructor, kitten, lawyer,
+mechanic, member, mentor, musician, newborn, opponent, organizer, passenger, pastor, patient, pet,
+physio, pilot, plumber, priest, puppy, referee, resident, soldier, surgeon, sweetheart, tourist,
+tutor, vet, veteran, volunteer, widow
+`;
+
+/** Whoever cooks for these most likely eats with them. */
+export const COMPANY = `
+everyone, everybody, people, family, fam, kid, children, parent, friend, guest, team, crew, gang,
+folk
 `;
 
 /** Common first names, which dictation and hurried typing leave without a capital. */
@@ -50,7 +59,8 @@ place, shop, store, restaurant, cafe, diner, bistro, bakery, pizzeria, pub, join
 truck, van, cart, market, house, factory, parlor, parlour, counter, aisle, buffet, canteen,
 cafeteria, festival, machine, maker, cooker, grinder, allergy, intolerance, sushi bar, wine bar,
 juice bar, coffee bar, cocktail bar, tapas bar, noodle bar, hotel bar, sports bar, coffee table,
-food court, spot, break, intolerant, sensitivity, sweats, coma, cookbook
+food court, spot, break, intolerant, sensitivity, sweats, coma, cookbook, bazaar, boutique, dhaba,
+hut, patisserie, shack
 `;
 
 export const CITIES_AND_COUNTRIES = `

@@ -10,7 +10,7 @@ bean sprout = mung bean sprout, alfalfa = alfalfa sprout, kohlrabi, carrot = car
 turnip, swede, rutabaga, beet, beetroot, radish, daikon = daikon radish, celeriac,
 celery = celery stick, fennel, asparagus, artichoke, jerusalem artichoke, heart of palm, bamboo,
 leek, onion, red onion, white onion, green onion, spring onion, scallion, shallot, potato = spud,
-sweet potato, new potato, russet potato, baked potato, jacket potato, mashed potato,
+sweet potato, new potato, russet potato, baked potato, jacket potato, mashed potato = mash potato,
 roast potato = roasties, fingerling potato, potato wedge, yam, taro, cassava, yuca, jicama,
 lotus root, burdock, water chestnut, plantain, pumpkin, squash, butternut squash = butternut,
 acorn squash, spaghetti squash, summer squash, kabocha = kabocha squash, zucchini, courgette,
@@ -31,9 +31,9 @@ dill pickle, gherkin, cornichon, sauerkraut, kimchi, crudites, aloo, gobi, palak
 water spinach, orange bell pepper, scotch bonnet, morel, maitake, delicata squash,
 yukon gold potato, turnip greens, beet greens, dandelion greens, field greens, mesclun, frisee,
 mizuna, lamb's lettuce, leaf lettuce, artichoke heart, bamboo shoot, pea shoot, broccoli sprout,
-fiddlehead, ramp, salsify, moringa, karela, lauki, mooli, petit pois, giardiniera,
-bread and butter pickle, pumpkin leaf, cassava leaf, sunflower sprout, radish sprout,
-garlic mushroom, sea moss
+fiddlehead, ramp, salsify, karela, lauki, mooli, petit pois, giardiniera, bread and butter pickle,
+pumpkin leaf, cassava leaf, sunflower sprout, radish sprout, garlic mushroom, sea moss, mixed leaf,
+beef tomato, winter squash, winter melon, creamed corn = cream style corn
 `;
 
 export const PULSES = `
@@ -41,12 +41,13 @@ bean, black bean, kidney bean, pinto bean, white bean, red bean, navy bean, cann
 butter bean, lima bean, broad bean, fava bean, borlotti bean, haricot bean, mung bean, adzuki bean,
 baked bean, refried bean, soybean, edamame = edamame bean, chickpea, garbanzo bean = garbanzo,
 lentil, red lentil, green lentil, puy lentil, split pea, black-eyed pea, legume, chana, moong,
-masoor, toor, urad, lupini, great northern bean, chili bean
+masoor, toor, urad, lupini, great northern bean, chili bean, cranberry bean, green gram, black gram,
+horse gram
 `;
 
 export const PLANT_PROTEINS = `
 tofu, silken tofu, bean curd, tempeh, seitan, quorn, natto, tvp, soy chunk, soy curl, falafel,
-beyond meat, tofurky
+beyond meat, tofurky, meat substitute, beyond sausage, veggie dog
 `;
 
 export const FRUIT = `
@@ -56,12 +57,13 @@ banana, orange, blood orange, navel orange, mandarin = mandarin orange, clementi
 tangerine, satsuma, grapefruit, pomelo, kumquat, peach, nectarine, apricot, plum, damson, greengage,
 prune, cherry, grape, raisin, sultana, currant, blackcurrant, redcurrant, berry, strawberry,
 blueberry, raspberry, blackberry, cranberry, gooseberry, elderberry, mulberry, boysenberry,
-lingonberry, huckleberry, goji berry = goji, acai, melon, watermelon, cantaloupe = cantaloupe melon,
-honeydew = honeydew melon, rockmelon, muskmelon, pineapple, mango, papaya, guava, kiwi = kiwi fruit,
-passion fruit, dragon fruit, star fruit, jackfruit, breadfruit, durian, lychee, longan, rambutan,
-mangosteen, persimmon, pomegranate, fig, date, medjool date, jujube, loquat, feijoa, soursop,
-cherimoya, custard apple, sapodilla, chikoo, amla, prickly pear, rhubarb, craisin, fruit cup,
-fruit cocktail, pomegranate seed
+lingonberry, huckleberry, goji berry = goji, acai = acai berry, melon, watermelon,
+cantaloupe = cantaloupe melon, honeydew = honeydew melon, rockmelon, muskmelon, pineapple, mango,
+papaya, guava, kiwi = kiwi fruit, passion fruit, dragon fruit, star fruit, jackfruit, breadfruit,
+durian, lychee, longan, rambutan, mangosteen, persimmon, pomegranate, fig, date, medjool date,
+jujube, loquat, feijoa, soursop, cherimoya, custard apple, sapodilla, chikoo, amla, prickly pear,
+rhubarb, craisin, fruit cup, fruit cocktail, pomegranate seed, crab apple, sharon fruit,
+stone fruit, red delicious apple, golden delicious apple
 `;
 
 export const NUTS_AND_SEEDS = `

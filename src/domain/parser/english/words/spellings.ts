@@ -24,5 +24,5 @@ export const FOODS_IN_THE_PLURAL = new Map([
 /** Plurals that are another word than their singular: greens are not green. */
 export const PLURALS_WITH_OWN_MEANING = `
 greens, fries, sweets, bitters, sprinkles, grits, tenders, lays, mars, takis, runts, nerds, thins,
-walkers, quavers, skips, shreddies, smores, veggies
+walkers, quavers, skips, shreddies, smores, veggies, frosties, needs
 `;

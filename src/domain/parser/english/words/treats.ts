@@ -19,7 +19,8 @@ nanaimo bar, butter tart, egg tart, popover, toaster strudel, lady finger, black
 elephant ear, shoofly pie = shoo-fly pie, chess pie, mud pie, hummingbird cake, marble cake,
 coffee roll, lemon square, date square, vanilla slice, custard slice, caramel slice, jam roly-poly,
 long john donut, star crunch, oatmeal cream pie, pumpkin pie, sweet potato pie, pumpkin bread,
-zucchini bread, bran muffin, corn muffin, oatmeal cookie, cheese scone
+zucchini bread, bran muffin, corn muffin, oatmeal cookie, cheese scone, toaster pastry, tea loaf,
+crumb cake, cornbread muffin, sandwich cookie, french fancy = french fancies, loaf cake
 `;
 
 export const DESSERTS = `
@@ -34,7 +35,8 @@ kaju katli, knafeh, turkish delight, s'mores, coffee ice cream, green tea ice cr
 matcha ice cream, ice cream sandwich, root beer float, baked alaska, clafoutis, semifreddo,
 spotted dick, knickerbocker glory, angel delight, brigadeiro, alfajor, basbousa, mysore pak,
 shrikhand, bibingka, cendol, yakgwa, caramel apple, candy apple, toffee apple, egg custard,
-fruit fool, floating island, arctic roll, italian ice, snow cone, choc ice, wendy's frosty
+fruit fool, floating island, arctic roll, italian ice, snow cone, choc ice, wendy's frosty,
+hot fudge sundae, chocolate frosty, vanilla frosty
 `;
 
 export const CONFECTIONERY = `
@@ -56,7 +58,9 @@ bounty, galaxy chocolate, quality street, creme egg, mini egg, percy pig, ginger
 bourbon biscuit, hi-chew, gushers, hot tamales, now and later, good and plenty, 100 grand,
 pop rocks, ring pop, blow pop, fun dip, lemon head, red vine, pear drop, gum drop, chocolate button,
 breath mint, after eight mint, double decker, lion bar, crunch bar, heath bar, tagalong, devil dog,
-kinder egg, party ring, mini roll, cadbury flake
+kinder egg, party ring, mini roll, cadbury flake, chocolate orange, chocolate egg,
+chocolate truffle, chocolate raisin, yogurt raisin, pick and mix, dolly mixture, milky bar,
+kinder bar, boost bar, mounds bar, teddy grahams
 `;
 
 export const SNACKS = `
@@ -74,7 +78,9 @@ khakhra, chikki, ritz cracker = ritz, veggie straw, veggie stick, protein bite, 
 sesame stick, pizza roll, bagel bite, snack mix, bar, oyster cracker, soda cracker, club cracker,
 skinny pop, pirate's booty, smartfood, bugles, perfect bar, power bar, built bar, balance bar,
 zone bar, pure protein bar, that's it bar, go-gurt, graze box, go ahead bar, builder's bar,
-plantain chips, banana chips, kale chips, rice cracker
+plantain chips, banana chips, kale chips, rice cracker, popcorn cake, caramel corn, cracker jack,
+sandwich cracker, pretzel crisps, popchips, popcorners, snack a jacks, wasabi pea, brunch bar,
+pizza bagel, pizza pop, prawn cocktail crisps, pizza pocket
 `;
 
 export const BREAKFAST_CEREALS = `
@@ -86,5 +92,5 @@ cinnamon toast crunch, honey bunches of oats, grape-nuts, shredded wheat, mini-w
 chex, trix, kix, weetabix = weet-bix, shreddies, frosties, crunchy nut = crunchy nut cornflakes,
 ready brek, fiber one, life cereal, puffed rice, corn pops, golden grahams, honey smacks,
 cookie crisp, reese's puffs, oatibix, alpen, fruit and fiber, sultana bran, nutri-grain,
-malt-o-meal, great grains
+malt-o-meal, great grains, corn chex, rice chex
 `;

@@ -14,7 +14,7 @@ keeping off, steer clear of, steered clear of, steering clear of, laying off, st
 quitting, eliminate, eliminated, eliminating, excluded, abstained from, abstaining from, spilled my,
 spilt my, stole my, too full for, gave the dog, fed the dog, fed the cat, fed the baby,
 fed the kids, gave the kids, threw away, threw out, swapping, replacing, but said no to,
-but passed on
+but passed on, needs
 `;
 
 /** The food after these was not eaten, if no other verb comes between: "didn't have the soup". */
@@ -34,10 +34,10 @@ planning, plan to, planned to, planned on, meant to, supposed to, hoping for, al
 almost ate, almost got, almost ordered, nearly had, nearly ate, nearly got, nearly ordered,
 should have, should've, could have, could've, would have, would've, would love, tasted like,
 tastes like, smelled like, looked like, looks like, was going to, were going to, was gonna,
-tomorrow, next time, need to buy, shopping list, would kill for, could murder, i miss, used to,
-was offered, were offered, offered me, too tired to, too lazy to, no time to, need to get,
-grocery list, dying for, dreamt of, dreamt about, looking forward to, tempted, wanting, next week,
-says try, said to try, says to try, told me to try, recommends, suggests
+tomorrow, next time, shopping list, would kill for, could murder, i miss, used to, was offered,
+were offered, offered me, too tired to, too lazy to, no time to, grocery list, dying for, dreamt of,
+dreamt about, looking forward to, tempted, wanting, next week, says try, said to try, says to try,
+told me to try, recommends, suggests, need
 `;
 
 /** The food before these was not eaten: "got fries but threw them away". */
@@ -57,7 +57,8 @@ anything but, no idea, want to log, want to add, want to record, want to track, 
 didn't eat much, didn't have much, didn't eat all, shouldn't have, should not have, never again,
 oh no, never had such, couldn't resist, could not resist, can't resist, can't beat,
 couldn't say no to, couldn't avoid, didn't skip, can't live without, can't go without,
-out of the oven, out of the fridge, out of the freezer
+out of the oven, out of the fridge, out of the freezer, need to log, need to add, need to record,
+need to track, all i need, what i need
 `;
 
 /** The rest of the clause is not this meal, if the text goes on to say what today was. */

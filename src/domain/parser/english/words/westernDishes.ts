@@ -9,21 +9,22 @@ breakfast wrap, burger, hamburger, cheeseburger, veggie burger, smash burger, im
 beyond burger, slider, hot dog, corn dog, chili dog, big mac, whopper, quarter pounder, mcchicken,
 mcdouble, mcnugget, chicken mcnugget, mcmuffin, egg mcmuffin, sausage mcmuffin, mcgriddle,
 filet-o-fish, happy meal, baconator, crunchwrap, crunchwrap supreme, zinger,
-bacon egg and cheese sandwich = bec, double-double
+bacon egg and cheese sandwich = bec, double-double, bacon roll, chicken roll, hot pocket,
+lean pocket, egg and bacon roll
 `;
 
 export const SOUPS_AND_SALADS = `
 soup, chicken soup, noodle soup, chicken noodle soup, tomato soup, vegetable soup, lentil soup,
 french onion soup, matzo ball soup, wedding soup, minestrone = minestrone soup, gazpacho, borscht,
 bouillabaisse, consomme, mulligatawny, scotch broth, cullen skink, chowder, clam chowder, bisque,
-stew, beef stew, goulash, gumbo, salad = side salad = salad bar, green salad, garden salad,
-house salad, chef salad, caesar salad, greek salad, cobb salad, waldorf salad,
-nicoise salad = salade nicoise, wedge salad, potato salad, pasta salad, egg salad, tuna salad,
-chicken salad, fruit salad, taco salad, three bean salad, coleslaw, slaw, panzanella, buddha bowl,
-grain bowl, power bowl, breakfast bowl, acai bowl, smoothie bowl, rice bowl, protein bowl,
-caprese salad = caprese, tortilla soup, veggie bowl, macaroni salad = mac salad, sprout salad,
-bean salad, harvest bowl, nourish bowl, split pea with ham soup, bean with bacon soup,
-chicken with rice soup, she-crab soup, cup-a-soup = cuppa soup
+stew, beef stew, goulash, gumbo, salad = salad bar, green salad, garden salad, house salad,
+chef salad, caesar salad, greek salad, cobb salad, waldorf salad, nicoise salad = salade nicoise,
+wedge salad, potato salad, pasta salad, egg salad, tuna salad, chicken salad, fruit salad,
+taco salad, three bean salad, coleslaw, slaw, panzanella, buddha bowl, grain bowl, power bowl,
+breakfast bowl, acai bowl, smoothie bowl, rice bowl, protein bowl, caprese salad = caprese,
+tortilla soup, veggie bowl, macaroni salad = mac salad, sprout salad, bean salad, harvest bowl,
+nourish bowl, split pea with ham soup, bean with bacon soup, chicken with rice soup, she-crab soup,
+cup-a-soup = cuppa soup
 `;
 
 export const AMERICAN = `
@@ -40,7 +41,8 @@ blintz, stir fry, cheese board, cheese plate, tv dinner, fritter, chicken a la k
 hoppin' john, frito pie, tuna noodle casserole, green bean casserole, lobster tail, crab boil,
 seafood boil, shrimp boil, crawfish boil, clam bake, blooming onion, seven layer dip, potato skin,
 spaghettios, zucchini fries, halloumi fries, chicken fries, potato fries, hot brown, garbage plate,
-egg cup, lettuce cup, city chicken, marry me chicken, hot dish, cowboy caviar, turkey chili
+egg cup, lettuce cup, city chicken, marry me chicken, hot dish, cowboy caviar, turkey chili,
+kraft dinner, easy mac, shells and cheese, street corn, cauliflower steak, cauliflower wing
 `;
 
 export const BRITISH = `
@@ -49,7 +51,8 @@ cottage pie, fish pie, pork pie, steak and kidney pie, pasty, cornish pasty, bee
 hotpot = hot pot, roast, roast dinner, sunday roast, carvery, full english = full english breakfast,
 fry-up, ploughman's, welsh rarebit, kedgeree, coronation chicken, prawn cocktail, shrimp cocktail,
 colcannon, pease pudding, neeps, tatties, ready meal, cauliflower cheese, devils on horseback,
-hunter's chicken, potato waffle, potato scone, scouse, stovies, cawl
+hunter's chicken, potato waffle, potato scone, scouse, stovies, cawl, chicken pie, steak pie,
+beef pie, meat pie, mixed grill
 `;
 
 export const EUROPEAN = `

@@ -4,7 +4,7 @@ fajita, nachos, tostada, tamale, taquito, flauta, chimichanga, chalupa, gordita,
 chilaquiles, huevos rancheros, migas, chili relleno, chili verde, pozole, menudo, birria, frijoles,
 empanada, pupusa, ceviche, lomo saltado, feijoada, pão de queijo, picanha, ropa vieja, picadillo,
 mofongo, tostones, arroz con pollo, gallo pinto, jerk chicken, curry goat, ackee, saltfish,
-callaloo, sofritas, taco al pastor
+callaloo, sofritas, taco al pastor, carne asada fries
 `;
 
 export const EAST_ASIAN = `
@@ -20,7 +20,8 @@ donburi, karaage, gyoza, takoyaki, okonomiyaki, omurice, sukiyaki, shabu shabu, 
 poke, poke bowl, musubi, spam musubi, loco moco, sushi roll, moo goo gai pan, lo mai gai,
 cheung fun, ho fun, mei fun, pork floss, salt and pepper squid, salt and pepper shrimp,
 twice cooked pork, lion's head meatball, turnip cake, youtiao, jianbing, zongzi, tang yuan, jiaozi,
-baozi, inari, chirashi, chawanmushi, tamagoyaki, oden, ochazuke, philadelphia roll, spider roll
+baozi, inari, chirashi, chawanmushi, tamagoyaki, oden, ochazuke, philadelphia roll, spider roll,
+broccoli beef
 `;
 
 /** Korean dishes in Latin letters. Those in Hangul belong to the Korean word lists. */
