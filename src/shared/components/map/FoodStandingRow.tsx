@@ -65,12 +65,13 @@ const styles = StyleSheet.create({
   // After a long name, or in large text, the rest moves down instead of breaking the name.
   line: {
     flexGrow: 1,
-    flexShrink: 1,
+    // Not flexShrink: a phone never wraps the one child that both grows and shrinks.
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.sm,
   },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
   badge: { marginLeft: 'auto' },
 });
