@@ -28,5 +28,5 @@ it('counts one in Korean on an engine without Intl.PluralRules, such as Hermes',
     throw new TypeError('undefined cannot be used as a constructor');
   });
 
-  expect(i18nFor('ko').t('meals.toDescribe', { count: 1 })).toBe('설명이 필요한 식사 1개');
+  expect(i18nFor('ko').t('meals.toDescribe', { count: 1 })).toBe('설명이 필요한 식사 1건');
 });

@@ -3,7 +3,7 @@ import { momentOf, slotForHour, type Meal, type MealInput, type Slot } from '../
 import type { Moment } from '../moment';
 import { isDrinkFood } from '../parser/foodName';
 import type { Photo } from '../photo';
-import { livedDay, livedTime, MINUTE, type Day } from '../time';
+import { livedDay, livedTime, type Day } from '../time';
 
 /** A meal while it is being written. */
 export interface MealDraft {
@@ -65,13 +65,6 @@ export function withMealAgain(draft: MealDraft, earlier: Meal): MealDraft {
   const { text, foods, removedFoods, isDrink } = draftOf(earlier);
   const words = text.trim() === '' ? foods.map((food) => food.name).join(', ') : text;
   return { ...draft, text: words, foods, removedFoods, isDrink };
-}
-
-/** A picker drops the seconds of `shown`, which say whether a movement of that minute came first. */
-export function withChosenTime(draft: MealDraft, chosen: Moment | null, shown: Moment): MealDraft {
-  const minuteOf = ({ at }: Moment): number => Math.floor(at / MINUTE);
-  const moment = chosen && minuteOf(chosen) === minuteOf(shown) ? shown : chosen;
-  return { ...draft, moment, isTimeChosen: true };
 }
 
 /** The time of the first photo that has one. A meal that was begun on a given day stays on it. */

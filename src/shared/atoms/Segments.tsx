@@ -46,6 +46,7 @@ export function Segments<T extends string>({
               size={isSmall ? 'caption' : 'label'}
               tone={isChosen ? 'onInk' : 'muted'}
               isStrong={isChosen}
+              isTight
             >
               {nameOf(option)}
             </Text>
@@ -75,6 +76,7 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: space.sm,
     borderRadius: radius.control - INSET,
   },
-  small: { minWidth: 56 },
+  // On a phone, segments that may grow would stretch their track across the card.
+  small: { minWidth: 56, flexGrow: 0 },
   chosen: { backgroundColor: palette.ink },
 }));

@@ -5,9 +5,10 @@ import {
   type DefaultValues,
   type FieldErrors,
   type FieldValues,
-  type Resolver,
   type UseFormHandleSubmit,
 } from 'react-hook-form';
+import type { ObjectSchema } from 'yup';
+import { rulesResolver } from './rulesResolver';
 
 export interface DraftForm<Draft extends FieldValues> {
   draft: Draft;
@@ -21,12 +22,12 @@ export interface DraftForm<Draft extends FieldValues> {
 
 /** A form whose fields depend on each other, so that it is edited as one draft. */
 export function useDraftForm<Draft extends FieldValues>(
-  resolver: Resolver<Draft>,
+  rules: ObjectSchema<Draft>,
   start: DefaultValues<Draft>,
 ): DraftForm<Draft> {
   const { control, setValues, trigger, handleSubmit } = useForm<Draft>({
     defaultValues: start,
-    resolver,
+    resolver: rulesResolver(rules),
   });
   const draft = useWatch({ control, compute: (values: Draft) => values });
   const { errors, isDirty, isSubmitted } = useFormState({ control });

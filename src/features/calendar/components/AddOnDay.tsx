@@ -23,7 +23,7 @@ export function AddOnDay({ day }: AddOnDayProps): ReactElement {
   const openMovement = useOverlays((overlays) => overlays.openMovement);
 
   function handleMeal(): void {
-    router.navigate({ pathname: '/meal/new', params: isToday ? {} : { day } });
+    router.navigate({ pathname: '/meal/new', params: { day } });
   }
 
   function handleMovement(): void {

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { photoMomentOf, withChosenTime } from '@/domain/draft/mealDraft';
-import { momentOf, SLOTS, type Meal } from '@/domain/meal';
+import { photoMomentOf } from '@/domain/draft/mealDraft';
+import { SLOTS, type Meal } from '@/domain/meal';
 import { Segments } from '@/shared/atoms/Segments';
 import { MomentField } from '@/shared/components/fields/MomentField';
-import { useDiary } from '@/shared/providers/DiaryContext';
 import { space } from '@/shared/theme/tokens';
 import type { MealForm } from '../hooks/useMealForm';
 
@@ -16,16 +15,13 @@ interface TimeAndSlotProps {
 
 export function TimeAndSlot({ form, saved }: TimeAndSlotProps): ReactElement {
   const { t } = useTranslation();
-  const { now } = useDiary();
   return (
     <View style={styles.fields}>
       <MomentField
         value={photoMomentOf(form.draft) ?? form.draft.moment}
         hasShortcuts={!saved}
         error={form.errors.moment?.message}
-        onChange={(moment) =>
-          form.edit((draft) => withChosenTime(draft, moment, saved ? momentOf(saved) : now()))
-        }
+        onChange={(moment) => form.set({ moment, isTimeChosen: true })}
       />
       <Segments
         label={t('editor.slot')}

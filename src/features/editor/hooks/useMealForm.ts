@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useTranslation } from 'react-i18next';
 import { readKnownFoods, type FoodWithAliases } from '@/diary/foods/knownFoods';
 import { removeMeal } from '@/diary/meals/writeMeals';
@@ -34,7 +33,7 @@ export interface MealToEdit {
 export function useMealForm({ id, saved, start, isResumed = false }: MealToEdit): MealForm {
   const { t } = useTranslation();
   const { clock, feedback } = useServices();
-  const form = useDraftForm(yupResolver(mealRules(t, clock)), start);
+  const form = useDraftForm(mealRules(t, clock), start);
   const knownFoods = useDiaryQuery(readKnownFoods);
   const write = useDiaryWrite();
   const leave = useLeaveGuard(form.hasChanges || isResumed);

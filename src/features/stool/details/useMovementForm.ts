@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readMovement, readRecentSymptoms } from '@/diary/movements/readMovements';
@@ -45,7 +44,7 @@ export function useMovementForm({ id, start }: MovementToOpen): MovementForm {
   const known = namedSymptoms(recentSymptoms);
 
   const firstDraft = movementDraftOf({ ...saved, ...start });
-  const form = useDraftForm(yupResolver(movementRules(t, clock)), firstDraft);
+  const form = useDraftForm(movementRules(t, clock), firstDraft);
   const beganUnsaved = saved ? start !== undefined : hasDetails(firstDraft);
   const hasChanges = form.hasChanges || beganUnsaved;
   const settled = settleDetails(form.draft, momentIn(clock.zone, useNow()), known);

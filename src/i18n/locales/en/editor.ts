@@ -20,7 +20,7 @@ export const editor = {
   placeHint: 'Where was it? (optional)',
   placeTooLong: 'A place’s name can hold 200 characters.',
   position: {
-    toLookUp: 'The photo’s location will be sent for a place name when you save.',
+    toLookUp: 'The photo’s coordinates will be sent for a place name when you save.',
     unnamed: 'The photo’s location is kept with this meal.',
     credit: '© OpenStreetMap contributors',
     forget: 'Forget location',

@@ -1,5 +1,5 @@
 export const map = {
-  view: { label: 'Show the map as', list: 'List', chart: 'Chart' },
+  view: { label: 'Show the Map as', list: 'List', chart: 'Chart' },
   order: { change: '{{order}}. Change the order', loose: 'Loose first', hard: 'Hard first' },
   average_one: 'Your average, {{count, number}} meal',
   average_other: 'Your average, {{count, number}} meals',
@@ -58,7 +58,7 @@ export const map = {
     couldBeChance:
       'As far above your average, but on little evidence. Many ordinary foods land here for a while, so keep logging before you give one up.',
     fineSoFar:
-      'At least 15 points below your average. It says nothing about hard stools, which each row counts apart.',
+      'At least 15 points below your average. It says nothing about hard movements, which each row counts apart.',
     noClearPattern: 'Close to your average.',
     generic: 'A word such as “sauce” could be anything.',
     limits:

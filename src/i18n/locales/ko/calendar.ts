@@ -9,7 +9,7 @@ export const calendar: typeof english = {
   isToday: '오늘',
   day: {
     worst: '가장 나쁜 유형: {{type}}형',
-    onlyMeals: '식사만 기록, 배변 없음',
+    onlyMeals: '식사만 기록, 배변 기록 없음',
     nothing: '기록 없음',
   },
   legend: {

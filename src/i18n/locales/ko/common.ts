@@ -20,9 +20,9 @@ export const common: typeof english = {
     tooLong: '음식 이름은 80자까지 적을 수 있어요.',
   },
   discard: {
-    title: '변경 내용을 버릴까요?',
+    title: '저장하지 않고 나갈까요?',
     message: '바꾼 내용이 아직 저장되지 않았어요.',
-    confirm: '버리기',
+    confirm: '나가기',
     cancel: '계속 작성',
   },
 };

@@ -5,7 +5,7 @@ export const editor: typeof english = {
   editTitle: '식사 수정',
   text: '무엇을 드셨나요?',
   blank: '먹은 것을 적거나 사진을 추가해 주세요.',
-  tooLong: '한 식사에는 2,000자까지 적을 수 있어요. 줄이거나 둘로 나눠 주세요.',
+  tooLong: '식사 내용은 2,000자까지 적을 수 있어요. 줄이거나 둘로 나눠 주세요.',
   badDay: '링크의 날짜를 읽지 못했어요. 저장하기 전에 시간을 확인해 주세요.',
   foods: {
     title: '음식',

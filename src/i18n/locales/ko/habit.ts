@@ -2,7 +2,7 @@ import type { habit as english } from '../en/habit';
 
 export const habit: typeof english = {
   range: { label: '기간', days: '{{days}}일', all: '전체' },
-  view: { label: '그래프 종류', line: '추이', ring: '비율' },
+  view: { label: '차트 종류', line: '추이', ring: '비율' },
   daysLogged_one: '{{count, number}}일 중 {{logged, number}}일 기록',
   daysLogged_other: '{{count, number}}일 중 {{logged, number}}일 기록',
   aDay: '회/일',
@@ -26,15 +26,15 @@ export const habit: typeof english = {
     spokenGap_other: '{{first}}부터 {{last}}까지 기록 없음',
   },
   ring: {
-    normal: '3–5형',
-    none: '배변 없음',
+    normal: '3~5형',
+    none: '배변 기록 없음',
     spoken: '배변 유형 비율: 3형부터 5형까지 {{percent}}',
   },
   previousDay: '이전 날',
   nextDay: '다음 날',
   empty: {
     title: '배변 습관이 여기에 표시돼요',
-    hint: '배변을 기록하면 얼마나 자주 보는지, 어떤 유형이 많은지 그래프로 보여 드려요.',
+    hint: '배변을 기록하면 얼마나 자주 보는지, 어떤 유형이 많은지 차트로 보여 드려요.',
     action: '배변 기록하기',
   },
   emptyRange: {

@@ -21,12 +21,12 @@ export const health: typeof english = {
     howToGrant:
       '가져온 데이터가 없어요. 설정 › 개인정보 보호 및 보안 › 건강에서 Afterfork를 허용해 주세요.',
     noStore: '이 기기에서는 Apple 건강을 쓸 수 없어요.',
-    failed: '지금은 Apple 건강을 읽지 못했어요. 스위치를 다시 켜 보세요.',
+    failed: 'Apple 건강 데이터를 불러오지 못했어요. 스위치를 다시 켜 보세요.',
   },
   healthConnect: {
     name: '헬스 커넥트',
     howToGrant: '가져온 데이터가 없어요. 헬스 커넥트 › 앱 권한에서 Afterfork를 허용해 주세요.',
     noStore: 'Google Play에서 헬스 커넥트를 설치하거나 업데이트한 뒤 다시 켜 주세요.',
-    failed: '지금은 헬스 커넥트를 읽지 못했어요. 스위치를 다시 켜 보세요.',
+    failed: '헬스 커넥트 데이터를 불러오지 못했어요. 스위치를 다시 켜 보세요.',
   },
 };

@@ -49,7 +49,7 @@ export const map: typeof english = {
     together: '자주 함께 먹은 음식: {{name}}',
     shared: '{{followed}}번 중 {{shared}}번을 함께 먹었어요.',
     without: '따로 먹은 {{followed}}번 중에는 묽은 변이 {{loose}}번 뒤따랐어요.',
-    tooFewApart: '따로 먹은 적이 적어서 둘을 구분하기 어려워요.',
+    tooFewApart: '따로 먹은 횟수가 적어서 둘을 구분하기 어려워요.',
   },
   guide: {
     title: '읽는 방법',

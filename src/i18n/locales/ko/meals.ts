@@ -22,7 +22,7 @@ export const meals: typeof english = {
     logIt: '식사로 기록하기',
   },
   noFoods: '기록된 음식 없음',
-  toDescribe_one: '설명이 필요한 식사 {{count}}개',
-  toDescribe_other: '설명이 필요한 식사 {{count}}개',
-  toDescribeDetail: '무엇을 먹었는지 적어야 분석에 들어가요',
+  toDescribe_one: '설명이 필요한 식사 {{count}}건',
+  toDescribe_other: '설명이 필요한 식사 {{count}}건',
+  toDescribeDetail: '무엇을 먹었는지 적어야 분석에 반영돼요',
 };

@@ -7,7 +7,7 @@ export const reading: typeof english = {
   scope: { last30: '최근 기록 30건', sixMonths: '6개월' },
   where: {
     last30: '이 휴대폰에서 계산해요. 아무것도 보내지 않아요.',
-    sixMonths: '비공개 클라우드 모델이 써요. 보낼 내용을 먼저 확인하고 동의할 수 있어요.',
+    sixMonths: '비공개 클라우드 AI 모델이 작성해요. 보낼 내용을 먼저 확인하고 동의할 수 있어요.',
   },
   obstacle: {
     noEntries: '식사나 배변을 기록하면 해설을 받을 수 있어요.',
@@ -17,10 +17,10 @@ export const reading: typeof english = {
   },
   openSettings: '설정 열기',
   run: '해설 받기',
-  running: '읽는 중…',
+  running: '해설을 만드는 중…',
   runningHint: '길면 30초쯤 걸려요. 그동안 다른 화면을 봐도 돼요.',
   ready: '해설이 준비됐어요',
-  failed: '지금은 해설을 받지 못했어요',
+  failed: '지금은 해설을 받을 수 없어요',
   failedHint: '이전 해설은 그대로 있어요. 연결을 확인하거나 잠시 후 다시 시도해 주세요.',
   question: {
     before: '불편한 날 전에 먹은 것',
@@ -29,7 +29,7 @@ export const reading: typeof english = {
   },
   entries_one: '기록 {{count}}건',
   entries_other: '기록 {{count}}건',
-  source: { last30: '이 휴대폰에서 계산했어요', sixMonths: '모델이 쓴 글이라 틀릴 수 있어요' },
+  source: { last30: '이 휴대폰에서 계산했어요', sixMonths: 'AI가 쓴 글이라 틀릴 수 있어요' },
   covered: '살펴본 기록',
   sixMonthsCovered: '{{first}}부터 {{last}}까지의 요약과 최근 14일의 기록을 읽었어요.',
   disclaimer:
@@ -47,7 +47,7 @@ export const reading: typeof english = {
   },
   consent: {
     title: '이 내용을 보낼까요?',
-    where: '아무것도 저장하지 않는 Afterfork 서버를 거쳐 비공개 클라우드 모델로 보내요.',
+    where: '아무것도 저장하지 않는 Afterfork 서버를 거쳐 비공개 클라우드 AI 모델로 보내요.',
     summary_one: '기록한 {{count}}일의 요약',
     summary_other: '기록한 {{count}}일의 요약',
     summaryDetail: '유형별·증상별 횟수, 음식 최대 10가지의 수치',

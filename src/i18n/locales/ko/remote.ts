@@ -4,7 +4,7 @@ export const remote: typeof english = {
   title: '선택 기능',
   offUntilChosen: '직접 켜기 전에는 꺼져 있어요',
   placeLookup: {
-    title: '먹은 장소 기록',
+    title: '식사 장소 기록',
     sends: '장소 이름을 찾으려고 사진의 좌표를 한 번 보내요',
   },
   cloudPhoto: { title: '클라우드 사진 인식', sends: '인식할 식사 사진 한 장만 보내요' },

@@ -2,7 +2,7 @@ import type { stool as english } from '../en/stool';
 
 export const stool: typeof english = {
   oneTap: '누르면 바로 기록돼요.',
-  earlier: '지난 배변',
+  earlier: '지난 배변 추가',
   earlierLabel: '지난 배변 추가',
   movements_one: '배변 {{count}}회',
   movements_other: '배변 {{count}}회',
@@ -10,7 +10,7 @@ export const stool: typeof english = {
   badLink: '링크의 유형이 1~7이 아니어서 저장하지 않았어요. 유형을 눌러 기록해 주세요.',
   empty: {
     title: '아직 배변 기록이 없어요',
-    hint: '가장 비슷한 모양을 눌러 보세요. 색깔, 증상, 사진은 나중에 더해도 돼요.',
+    hint: '가장 비슷한 모양을 눌러 보세요. 색깔과 증상은 나중에 적어도 돼요.',
     action: '7가지 유형 보기',
   },
   guide: {
@@ -36,10 +36,10 @@ export const stool: typeof english = {
     symptomTooLong: '증상은 80자까지 적을 수 있어요. 나머지는 메모에 적어 주세요.',
     noteHint: '더 남길 내용 (선택)',
     noteTooLong: '메모는 2,000자까지 적을 수 있어요.',
-    doctor: '검은색, 붉은색, 회백색 변이나 피가 보이면 미루지 말고 의사와 상담해 보세요.',
+    doctor: '변이 검은색, 붉은색, 회백색이거나 피가 보이면 미루지 말고 의사와 상담해 보세요.',
   },
   field: {
-    bristol: '대변 유형',
+    bristol: '배변 유형',
     moment: '시간',
     colour: '색깔',
     symptoms: '증상',

@@ -15,7 +15,7 @@ export const suggestions: typeof english = {
   complete: '{{name}} 자동 완성',
   correct: '{{typed}} 대신 {{name}} 쓰기',
   noneYet: '자주 먹는 음식이 여기에 나와요',
-  none: '더 추천할 음식이 없어요',
+  none: '더 보여 드릴 음식이 없어요',
   again: {
     title: '다시 기록',
     times_one: '{{count}}번',

@@ -3,7 +3,7 @@ import type { verdict as english } from '../en/verdict';
 export const verdict: typeof english = {
   standing: {
     oftenLoose: '묽은 변 잦음',
-    fineSoFar: '아직 괜찮음',
+    fineSoFar: '지금까지 괜찮음',
     noClearPattern: '뚜렷한 경향 없음',
     generic: '판정 없음',
     tooFewMeals: '기록 부족',

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
@@ -25,7 +24,7 @@ export function FoodNameSheet({ title, name, onDone, onClose }: FoodNameSheetPro
       .max(FOOD_NAME_LIMIT, t('common.foodName.tooLong'))
       .test('has-a-word', t('common.foodName.blank'), (typed) => foodKey(typed) !== ''),
   });
-  const form = useDraftForm(yupResolver(rules), { typed: name });
+  const form = useDraftForm(rules, { typed: name });
 
   const handleDone = form.handleSubmit(({ typed }) => {
     onDone(typed);

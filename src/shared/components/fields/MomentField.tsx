@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { momentIn, movedOnWall, wallTimeOf, type Moment } from '@/domain/moment';
-import { HOUR, MINUTE, type Instant } from '@/domain/time';
+import { momentIn, movedOnWall, wallTimeOf, type Moment, type WallTime } from '@/domain/moment';
 import { Chip } from '../../atoms/Chip';
 import { ChipCloud } from '../../atoms/ChipGroups';
 import { ErrorLine } from '../../atoms/ErrorLine';
@@ -11,8 +10,7 @@ import { useServices } from '../../providers/ServicesContext';
 import { useNow, useRegion, useToday } from '../../store/ambient';
 import { space } from '../../theme/tokens';
 import { GroupHeading } from '../page/GroupHeading';
-
-const SHORTCUTS = [0, 30 * MINUTE, HOUR];
+import { AgoChips } from './AgoChips';
 
 interface MomentFieldProps {
   /** Null means now. */
@@ -37,16 +35,19 @@ export function MomentField({
   const today = useToday();
   const now = useNow();
   const [isPicking, setIsPicking] = useState(false);
-  const [lastShortcut, setLastShortcut] = useState<{ ago: number; at: Instant }>();
-  const chosenAgo = lastShortcut?.at === value?.at ? lastShortcut?.ago : undefined;
+  const [firstValue] = useState(value);
   const shown = value ?? momentIn(clock.zone, now);
   const when = words.dayAndTime(shown);
 
-  function handleShortcut(ago: number): void {
-    const at = clock.now() - ago;
+  function handleShortcut(moment: Moment | null): void {
     setIsPicking(false);
-    setLastShortcut({ ago, at });
-    onChange(ago === 0 ? null : momentIn(clock.zone, at));
+    onChange(moment);
+  }
+
+  function handleWallTime(wall: WallTime): void {
+    const first = firstValue ?? momentIn(clock.zone, clock.now());
+    // The same minute keeps its seconds, which say whether a meal or a movement came first.
+    onChange(wall === wallTimeOf(first) ? first : movedOnWall(clock.zone, shown, wall));
   }
 
   function handlePick(): void {
@@ -54,44 +55,54 @@ export function MomentField({
     setIsPicking(!isPicking);
   }
 
+  const pickChip = (
+    <Chip
+      icon="time-outline"
+      text={hasShortcuts ? t('time.pick') : when}
+      label={`${t('time.pickLabel')}, ${when}`}
+      onPress={handlePick}
+    />
+  );
+
   return (
-    <View>
-      <GroupHeading title={t('time.when')} summary={hasShortcuts ? when : undefined} />
-      <View style={styles.controls}>
-        <ChipCloud>
-          {hasShortcuts &&
-            SHORTCUTS.map((ago) => (
-              <Chip
-                key={ago}
-                text={ago === 0 ? t('time.now') : t('time.ago', { span: words.span(ago) })}
-                isSelected={ago === 0 ? value === null : ago === chosenAgo}
-                onPress={() => handleShortcut(ago)}
-              />
-            ))}
-          <Chip
-            icon="time-outline"
-            text={hasShortcuts ? t('time.pick') : when}
-            label={`${t('time.pickLabel')}, ${when}`}
-            onPress={handlePick}
-          />
-        </ChipCloud>
-        {isPicking && (
-          <WallTimePicker
-            label={t('time.dateAndTime')}
-            mode="datetime"
-            value={wallTimeOf(shown)}
-            lastDay={today}
-            region={region}
-            onChange={(wall) => onChange(movedOnWall(clock.zone, shown, wall))}
-            onClose={() => setIsPicking(false)}
-          />
-        )}
-        <ErrorLine message={error} />
-      </View>
+    <View style={styles.field}>
+      {hasShortcuts ? (
+        <View>
+          <GroupHeading title={t('time.when')} summary={when} />
+          <ChipCloud>
+            <AgoChips value={value} onChange={handleShortcut} />
+            {pickChip}
+          </ChipCloud>
+        </View>
+      ) : (
+        <View style={styles.oneLine}>
+          <GroupHeading title={t('time.when')} />
+          {pickChip}
+        </View>
+      )}
+      {isPicking && (
+        <WallTimePicker
+          label={t('time.dateAndTime')}
+          mode="datetime"
+          value={wallTimeOf(shown)}
+          lastDay={today}
+          region={region}
+          onChange={handleWallTime}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+      <ErrorLine message={error} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: space.sm },
+  field: { gap: space.sm },
+  oneLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    paddingTop: space.sm,
+  },
 });

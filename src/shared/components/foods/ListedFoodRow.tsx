@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ListedFood } from '@/diary/foods/loggedFoods';
+import { needsCounts } from '@/domain/map/foodContext';
 import type { FoodMap } from '@/domain/map/foodMap';
+import { countsLine } from '@/i18n/mapWords';
 import { Text } from '../../atoms/Text';
 import { Touchable } from '../../atoms/Touchable';
 import { useOpenFood } from '../../hooks/useOpenFood';
@@ -30,17 +32,12 @@ export function ListedFoodRow({ listed: { food, count }, map }: ListedFoodRowPro
     words.day(food.lastDay),
     ...(food.isHidden ? [t('foods.hidden')] : []),
   ];
-  const evidence = stat?.evidence
-    ? [
-        t('map.row.loose', { loose: stat.loose, followed: stat.followed }),
-        t(`verdict.evidence.${stat.evidence}`),
-      ]
-    : [];
+  const counts = stat && needsCounts(stat) ? countsLine(t, stat) : undefined;
   const standing = stat && t(`verdict.standing.${stat.standing}`);
 
   return (
     <Touchable
-      label={spokenRow(food.name, ...facts, standing, ...evidence)}
+      label={spokenRow(food.name, ...facts, standing, counts)}
       style={styles.row}
       onPress={() => openFood(food.id)}
     >
@@ -53,7 +50,7 @@ export function ListedFoodRow({ listed: { food, count }, map }: ListedFoodRowPro
       <Text size="caption" tone="muted">
         {facts.join(' · ')}
       </Text>
-      {evidence.length > 0 && <Text size="caption">{evidence.join(' · ')}</Text>}
+      {counts !== undefined && <Text size="caption">{counts}</Text>}
     </Touchable>
   );
 }
