@@ -4,6 +4,7 @@ import { ALL_SCENES } from './allScenes';
 import { startPreview } from './preview';
 import { openPhone, PHONES, play } from './stage';
 
+const LOOKS = PHONES.flatMap((phone) => LOCALES.map((language) => ({ phone, language })));
 const SETTLE_FRAMES = 8;
 
 /** Reanimated remarks on the setting that keeps the pictures still. */
@@ -21,17 +22,15 @@ async function main(): Promise<void> {
   });
 
   for (const scene of scenes) {
-    for (const phone of PHONES) {
-      await Promise.all(
-        LOCALES.map(async (language) => {
-          const page = await openPhone(browser, phone, language);
-          failOnComplaints(page, scene.name);
-          await play(page, address, scene, language);
-          await takePictures(page, `${scene.name}/${language}`, phone.width);
-          await page.close();
-        }),
-      );
-    }
+    await Promise.all(
+      LOOKS.map(async ({ phone, language }) => {
+        const page = await openPhone(browser, phone, language);
+        failOnComplaints(page, scene.name);
+        await play(page, address, scene, language);
+        await takePictures(page, `${scene.name}/${language}`, phone.width);
+        await page.close();
+      }),
+    );
     console.log(`screenshots/${scene.name}`);
   }
   await browser.close();

@@ -78,7 +78,7 @@ describe('the camera shortcut', () => {
     const phone = await aPhone();
     phone.services.photoPicker.pick.mockRejectedValueOnce(new CameraDeniedError());
     await openApp(phone, '/camera');
-    await tap('Open settings');
+    await tap('Open phone settings');
     await tap('Try again');
 
     expect(savedMeals(phone)).toHaveLength(1);

@@ -172,7 +172,7 @@ describe('when a photo cannot be added', () => {
     const { services } = await startMeal();
     services.photoPicker.pick.mockRejectedValue(new CameraDeniedError());
     await tap('Take photo');
-    await tap('Open settings');
+    await tap('Open phone settings');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Allow it in the phone’s settings/);
     expect(services.feedback.openSystemSettings).toHaveBeenCalled();

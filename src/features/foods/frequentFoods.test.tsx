@@ -205,7 +205,7 @@ describe('Food Detail', () => {
   it('hides the food from the frequent ones', async () => {
     await openFood('toast');
     await tap('Food options');
-    await tap(/^Hide from frequent foods/);
+    await tap(/^Hide from Most eaten/);
     await tap('Close');
     await tap('Back');
 

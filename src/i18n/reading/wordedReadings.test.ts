@@ -133,7 +133,7 @@ describe('a whole reading in Korean', () => {
   it('is written for someone with three entries', async () => {
     expect(readingOf(await threeEntries('토스트', '라떼'), 'ko')).toMatchInlineSnapshot(`
 "아직 기록이 적어요
-식사마다 48시간 안의 첫 배변을 짝지어 봐요. 그런 배변이 아직 1번뿐이에요. 음식을 비교하려면 3번은 있어야 해서 이번에는 어떤 음식도 짚지 않았어요.
+식사마다 48시간 안의 첫 배변을 짝지어 봐요. 그런 배변이 아직 1번뿐이에요. 음식을 비교하려면 3번은 있어야 해서 이번에는 특정 음식을 꼽지 않았어요.
 
 다음에 해 볼 일
 며칠 더 식사와 배변을 빠짐없이 기록한 뒤 다시 해설을 받아 보세요.

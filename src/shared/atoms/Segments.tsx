@@ -29,7 +29,7 @@ export function Segments<T extends string>({
 }: SegmentsProps<T>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, isSmall && styles.oneLine]}>
       {options.map((option) => {
         const isChosen = option === value;
         return (
@@ -68,6 +68,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.outline,
     backgroundColor: palette.card,
   },
+  oneLine: { flexWrap: 'nowrap' },
   segment: {
     flexGrow: 1,
     minHeight: 36,

@@ -57,5 +57,5 @@ export const textSizes = {
   small: { fontSize: 12, lineHeight: 16 },
 } as const;
 
-/** How far text may grow where its room is fixed: a digit in a disc, a tab's name, a title. */
+/** How far text may grow where its room is fixed: a digit in a disc, a segment, a title. */
 export const TIGHT_TEXT_SCALE = 1.3;

@@ -8,6 +8,9 @@ import { Touchable } from '@/shared/atoms/Touchable';
 import { themedStyles } from '@/shared/theme/themed';
 import { space } from '@/shared/theme/tokens';
 
+/** Five names share 320 points. */
+const TAB_TEXT_SCALE = 1.15;
+
 export const TABS = [
   { route: 'index', name: 'meals', icon: 'restaurant' },
   { route: 'stool', name: 'stool', icon: 'water' },
@@ -42,7 +45,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             onPress={() => handlePress(index)}
           >
             <Icon name={isShown ? icon : `${icon}-outline`} size={24} tone={tone} />
-            <Text size="small" tone={tone} isStrong={isShown} isTight numberOfLines={1}>
+            <Text
+              size="small"
+              tone={tone}
+              isStrong={isShown}
+              maxFontSizeMultiplier={TAB_TEXT_SCALE}
+              numberOfLines={1}
+            >
               {t(`shell.tabs.${name}`)}
             </Text>
           </Touchable>

@@ -82,6 +82,8 @@ const useStyles = themedStyles((palette) => ({
   },
   words: { flexShrink: 1 },
   actions: {
+    // Under a pixel of slack, without which Android's rounding can wrap Undo onto its own line.
+    flexGrow: 0.001,
     flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -16,7 +16,7 @@ export const backup = {
     title: 'Export JSON',
     about: 'In the file',
     holds: 'Your raw data, as plain text',
-    holdsDetail: 'Every entry and food, with places, readings, health figures and settings.',
+    holdsDetail: 'Every entry and food, with places, readings, health data and settings.',
     noPhotos: 'Photos are listed, not included',
     noPhotosDetail: 'A backup holds the same JSON and the photos too.',
   },
@@ -94,7 +94,7 @@ export const backup = {
     title: 'Delete everything',
     goes: 'Deleted for good',
     alsoGoes:
-      'Foods, readings, health figures and settings go too, and this can’t be undone. Files that you saved or sent elsewhere stay there.',
+      'Foods, readings, health data and settings go too, and this cannot be undone. Files that you saved or sent elsewhere stay there.',
     backUpFirst: 'Make a backup first',
     word: 'DELETE',
     prompt: 'Type DELETE to confirm',

@@ -13,7 +13,7 @@ export const photos = {
   cover: 'Cover again',
   gaveTime: 'Time set from the photo: {{when}}',
   hasNoPlace: 'This photo has no location, so no place can be looked up. You can type one below.',
-  openSettings: 'Open settings',
+  openSettings: 'Open phone settings',
   problem: {
     cameraDenied:
       'Afterfork is not allowed to use the camera. Allow it in the phone’s settings, then try again.',

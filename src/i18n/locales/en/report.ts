@@ -23,7 +23,7 @@ export const report = {
   privacy: 'The PDF is made on this phone, and goes only where you send it.',
   emptyDiary: {
     title: 'Nothing to put in a PDF yet',
-    hint: 'Log meals and bowel movements for a few days, then come back.',
+    hint: 'Log meals and movements for a few days, then come back.',
   },
   emptyPeriod: {
     title: 'Nothing was logged on these days',

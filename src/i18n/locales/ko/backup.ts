@@ -32,7 +32,7 @@ export const backup: typeof english = {
     about: '백업 안내',
     whole: '파일 하나에 모두 담아요',
     wholeDetail: '전체 기록과 사진을 zip 파일로 묶어요.',
-    elsewhere: '휴대폰 밖에 보관해 주세요',
+    elsewhere: '휴대폰이 아닌 곳에 보관해 주세요',
     elsewhereDetail: '클라우드 사본이 없어서 휴대폰을 잃어버리면 기록도 사라져요.',
     haveOne: '이미 백업이 있나요?',
     madeDetail: '저장됐는지는 앱에서 알 수 없어요. 보낸 곳에 파일이 있는지 확인해 주세요.',
@@ -80,7 +80,7 @@ export const backup: typeof english = {
     cutOff: '파일이 중간에 잘렸거나 수정 중에 JSON이 깨졌어요. 다시 복사하거나 내려받아 주세요.',
     damaged: 'zip 파일이 손상됐어요. 다시 내려받거나 이전 백업을 골라 주세요.',
     badValue: '{{path}} 값이 없거나 올바르지 않아요. 수정하지 않은 파일을 골라 주세요.',
-    newer: '더 새로운 버전에서 만든 파일이에요. 앱을 업데이트한 뒤 다시 시도해 주세요.',
+    newer: '더 최신 버전의 앱에서 만든 파일이에요. 앱을 업데이트한 뒤 다시 시도해 주세요.',
     tooLarge:
       '파일이 너무 커요. 기록은 {{jsonLimit}}MB, 사진은 한 장에 {{photoLimit}}MB까지 담을 수 있어요.',
     locked: '암호가 걸린 zip 파일이에요. 압축을 푼 뒤 암호 없이 다시 압축해 주세요.',
@@ -98,7 +98,7 @@ export const backup: typeof english = {
     word: '삭제',
     prompt: '계속하려면 “삭제”라고 입력하세요',
     done: '모든 데이터를 삭제했어요.',
-    failed: '삭제하지 못한 항목: {{parts}}. 모든 데이터 삭제를 다시 실행해 주세요.',
+    failed: '삭제하지 못한 항목: {{parts}}. ‘모든 데이터 삭제’를 다시 실행해 주세요.',
     parts: {
       diary: '기록',
       inbox: '대기 중인 위젯·음성 기록',

@@ -15,7 +15,7 @@ export const photos: typeof english = {
   cover: '다시 가리기',
   gaveTime: '사진을 찍은 시간으로 맞췄어요: {{when}}',
   hasNoPlace: '위치 정보가 없는 사진이라 장소를 찾을 수 없어요. 아래에 직접 적을 수 있어요.',
-  openSettings: '설정 열기',
+  openSettings: '휴대폰 설정 열기',
   problem: {
     cameraDenied: '카메라 권한이 꺼져 있어요. 휴대폰 설정에서 허용한 뒤 다시 시도해 주세요.',
     placeDenied:
@@ -29,11 +29,11 @@ export const photos: typeof english = {
     hint: '눌러서 추가',
     add: '사진 속 {{name}} 추가',
     reading: '음식을 찾고 있어요…',
-    none: '추천할 음식이 없어요.',
-    look: '음식 추천받기',
-    lookNumbered: '사진 {{number}} 음식 추천받기',
-    send: '사진 보내고 추천받기',
-    sendNumbered: '사진 {{number}} 보내고 추천받기',
+    none: '사진에서 더 찾은 음식이 없어요.',
+    look: '사진에서 음식 찾기',
+    lookNumbered: '사진 {{number}}에서 음식 찾기',
+    send: '사진 보내서 음식 찾기',
+    sendNumbered: '사진 {{number}} 보내서 음식 찾기',
   },
   shortcut: {
     title: '식사 사진 찍기',

@@ -37,25 +37,27 @@ export function HealthOfDay({ day }: HealthOfDayProps): ReactNode {
   return (
     <View>
       <GroupHeading title={t('health.title')} />
-      <Card style={styles.tiles}>
-        {tiles.map(({ metric, name, figure }) => (
-          <View key={metric} accessible aria-label={spokenRow(name, figure)} style={styles.tile}>
-            <IconWell icon={ICONS[metric]} />
-            <View style={styles.words}>
-              <Text size="caption" tone="muted">
-                {name}
-              </Text>
-              <Text isStrong>{figure}</Text>
+      <Card>
+        <View style={styles.tiles}>
+          {tiles.map(({ metric, name, figure }) => (
+            <View key={metric} accessible aria-label={spokenRow(name, figure)} style={styles.tile}>
+              <IconWell icon={ICONS[metric]} />
+              <View style={styles.words}>
+                <Text size="caption" tone="muted">
+                  {name}
+                </Text>
+                <Text isStrong>{figure}</Text>
+              </View>
             </View>
-          </View>
-        ))}
+          ))}
+        </View>
       </Card>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap' },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   // Two to a line, or one when large text needs the room.
   tile: {
     minWidth: '47%',

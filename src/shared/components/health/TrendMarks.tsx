@@ -23,7 +23,7 @@ export function TrendMarks({ bars, least, most, isLevel }: TrendMarksProps): Rea
     if (!isLevel) return { height: Math.max(SHORTEST_BAR, (HEIGHT * value) / most) };
     const range = Math.max(most - least, NARROWEST_LEVEL_RANGE);
     const share = 0.5 + (value - (least + most) / 2) / range;
-    return { aspectRatio: 1, marginBottom: share * (HEIGHT - DOT) };
+    return { aspectRatio: 1, maxHeight: DOT, marginBottom: share * (HEIGHT - DOT) };
   }
 
   return (

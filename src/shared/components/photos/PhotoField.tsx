@@ -93,11 +93,12 @@ function tileAmong(count: number): ViewStyle {
   return count === 3 ? styles.third : styles.half;
 }
 
+// Widths, because a phone keeps a mounted view's old flex basis when its style changes.
 const styles = StyleSheet.create({
   square: { width: TILE_SIZE },
-  half: { flexGrow: 1, flexBasis: '40%' },
-  third: { flexGrow: 1, flexBasis: '30%' },
+  half: { flexGrow: 1, width: '40%' },
+  third: { flexGrow: 1, width: '30%' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  beside: { flex: 1, gap: space.sm },
+  beside: { flexGrow: 1, width: 0, gap: space.sm },
   below: { width: '100%' },
 });
