@@ -14,9 +14,9 @@ async function slideRight({ page: { mouse } }: Stage): Promise<void> {
   await mouse.up();
 }
 
-/** The scenes are set in January, so one swipe reaches last year. */
+/** The scenes are set in January, so the month before is in last year. */
 async function lastYear(stage: Stage): Promise<void> {
-  await slideRight(stage);
+  await previousMonth(stage);
   await stage.tap(new RegExp(stage.t('calendar.year.open')));
 }
 

@@ -40,7 +40,6 @@ const useStyles = themedStyles((palette) => ({
   ring: {
     width: 44,
     height: 44,
-    marginRight: space.xs,
     padding: 2,
     borderRadius: radius.pill,
     borderWidth: 2,
@@ -56,7 +55,7 @@ const useStyles = themedStyles((palette) => ({
   },
   arrow: {
     position: 'absolute',
-    right: -10,
+    right: -8,
     bottom: -7,
     paddingHorizontal: space.xs,
     borderRadius: radius.pill,
