@@ -21,6 +21,8 @@ export class Diary {
     this.db = database.orm;
     // Deleted text is overwritten rather than left in the file's free pages.
     database.exec('PRAGMA secure_delete = ON');
+    // Up to 16 MB. The map's look-ups in a long diary outgrow the default of 2.
+    database.exec('PRAGMA cache_size = -16000');
     migrate(database, MIGRATIONS);
   }
 

@@ -1,5 +1,8 @@
 import { and, eq, gt, lt, or, type Column, type SQL } from 'drizzle-orm';
+import { BLANK_DRAFT, settleDraft } from '@/domain/draft/mealDraft';
 import type { InboxEntry } from '@/domain/inbox/inboxEntry';
+import type { MealInput } from '@/domain/meal';
+import type { Moment } from '@/domain/moment';
 import { bareMovement } from '@/domain/movement';
 import type { Instant } from '@/domain/time';
 import { DOUBLE_TAP_MS } from '@/domain/doubleTap';
@@ -33,14 +36,15 @@ export function saveInboxEntry(diary: Diary, entry: InboxEntry): void {
       break;
     case 'drink':
       if (isNew(meals, and(withinADoubleTap(meals.eatenAt, at), eq(meals.text, entry.text))))
-        saveMeal(diary, id, {
-          ...describedMeal(diary, entry.text, moment),
-          // It is one of the user's foods, however the parser would read a name that they chose.
-          foods: [{ name: entry.text, source: 'parsed' }],
-          isDrink: true,
-        });
+        saveMeal(diary, id, drinkOf(entry.text, moment));
       break;
   }
+}
+
+/** It is one of the user's foods, however the parser would read a name that they chose. */
+function drinkOf(name: string, moment: Moment): MealInput {
+  const foods = [{ name, source: 'parsed' as const }];
+  return settleDraft({ ...BLANK_DRAFT, text: name, foods, isDrink: true }, moment);
 }
 
 function withinADoubleTap(time: Column, at: Instant): SQL | undefined {
