@@ -33,4 +33,6 @@ module.exports = {
   projects: [nodeProject, phoneProject('ios'), phoneProject('android')],
   // The first screen test compiles the whole app.
   testTimeout: 180_000,
+  // Each file loads the app afresh, so a worker that is never restarted keeps growing.
+  workerIdleMemoryLimit: '1GB',
 };
